@@ -1,0 +1,32 @@
+import type { TextStyle } from 'react-native';
+
+/** Weights are selected by family name: `fontWeight` would synthesize bold on Android. */
+export const fonts = {
+  regular: 'Poppins-Regular',
+  medium: 'Poppins-Medium',
+  semiBold: 'Poppins-SemiBold',
+  bold: 'Poppins-Bold',
+} as const;
+
+export const typography = {
+  display: { fontFamily: fonts.bold, fontSize: 48, lineHeight: 58 },
+  headline: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 42 },
+  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
+  reading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 28 },
+  heading: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 26 },
+  subheading: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 24 },
+  input: { fontFamily: fonts.regular, fontSize: 16 },
+  body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 22 },
+  bodyStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 22 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
+  captionStrong: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 18 },
+  overline: {
+    fontFamily: fonts.semiBold,
+    fontSize: 11,
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
+  },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
