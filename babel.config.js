@@ -2,4 +2,10 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // The worklets plugin must stay last.
   plugins: ['react-native-worklets/plugin'],
+  overrides: [
+    {
+      test: './index.js',
+      plugins: ['transform-inline-environment-variables'],
+    },
+  ],
 };

@@ -150,6 +150,10 @@ export default defineConfig(
     languageOptions: { sourceType: 'commonjs', globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['index.js'],
+    languageOptions: { globals: { process: 'readonly' } },
+  },
   restrictImports(['src/native/**'], []),
   restrictImports(['src/*'], NATIVE_RESTRICTIONS),
   Object.entries(LAYER_DEPENDENCIES).map(restrictLayer),

@@ -3,6 +3,7 @@ const reactNativePreset = require('@react-native/jest-preset');
 /** Packages that ship ES modules or Flow, which Jest must transform. */
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
+  '@notifee/react-native',
   '@react-navigation',
   '@shopify/flash-list',
   'd3-[^/]+',

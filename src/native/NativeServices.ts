@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { JSXElementConstructor, PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
@@ -20,7 +20,7 @@ export interface KeyValueStorage {
 export interface NetworkStatus {
   /** False only when the phone is known to have no network at all. */
   isConnected: boolean;
-  /** Whether the server's health route answers; null while unknown. */
+  /** Whether the server's health route answers (iOS) or the system has validated the network (Android); null while unknown. */
   isServerReachable: boolean | null;
 }
 
@@ -56,7 +56,7 @@ export interface Notifications {
   cancelAll(): Promise<void>;
   /** Reports each tapped notification once, including the one that launched the app. */
   subscribeToPress(listener: (stationId: string) => void): Unsubscribe;
-  /** Keeps the process running in the background. Android only. */
+  /** Keeps the process running in the background. Android only, which refuses a start from the background. */
   startForegroundService(text: { title: string; body: string }): Promise<void>;
   stopForegroundService(): Promise<void>;
 }
@@ -73,7 +73,7 @@ export interface FileDigest {
   sha256: string;
 }
 
-/** Files in one private directory. A transfer resolves on any HTTP status and rejects on a network failure or abort. */
+/** Files in one private directory. A transfer resolves on any HTTP status and rejects on a network failure, a 60 s stall or an abort. */
 export interface Files {
   download(request: TransferRequest): Promise<{ status: number }>;
   /** Sends the file as the body of a PUT request. */
@@ -130,5 +130,5 @@ export interface NativeServices {
   systemSettings: SystemSettings;
   device: Device;
   hideSplashScreen(): Promise<void>;
-  GradientView: ComponentType<GradientViewProps>;
+  GradientView: JSXElementConstructor<GradientViewProps>;
 }

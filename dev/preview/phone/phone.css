@@ -28,6 +28,11 @@ body,
   scrollbar-width: none;
 }
 
+input,
+textarea {
+  outline: none;
+}
+
 /* react-native-safe-area-context reads the insets from this element's padding. */
 body > div[style*='safe-area-inset-top'] {
   padding-top: var(--inset-top) !important;
