@@ -8,6 +8,7 @@ import { loadStationRecords, saveStationRecords } from './seed/stationRecords';
 import type { CleanupStack } from './stack/CleanupStack';
 import { createDatabase, openDatabase } from './stack/database';
 import { assertPortsAreFree } from './stack/ports';
+import { startDevelopmentPreview } from './stack/preview';
 import { runUntilInterrupted } from './stack/runUntilInterrupted';
 import { type Stack, startStack } from './stack/startStack';
 import { PROJECT_DIRECTORY, startSubprocess } from './stack/subprocess';
@@ -89,7 +90,6 @@ void runUntilInterrupted(async cleanup => {
       ports: PORTS,
       databaseDsn,
       dataDirectory: DATA_DIRECTORY,
-      previewMode: 'development',
       log: process.stdout,
       onEmail: ({ to, subject, text }) =>
         isReady && console.log(`\nEmail to ${to}: ${subject}\n${text}`),
@@ -98,6 +98,9 @@ void runUntilInterrupted(async cleanup => {
   );
   await startStations(stack, cleanup);
   await openDevicePhone(stack);
+
+  const preview = await startDevelopmentPreview(PORTS.preview, process.stdout);
+  cleanup.addStep(() => preview.stop());
 
   const metro = await startSubprocess({
     name: 'Metro',
@@ -110,6 +113,11 @@ void runUntilInterrupted(async cleanup => {
       '--port',
       String(PORTS.metro),
     ],
+    environment: {
+      WATTKEEP_STATION_URL:
+        process.env.WATTKEEP_STATION_URL ??
+        formatLoopbackUrl(PORTS.deviceStation),
+    },
     readyUrl: `${formatLoopbackUrl(PORTS.metro)}/status`,
     log: process.stdout,
   });

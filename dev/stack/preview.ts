@@ -16,35 +16,37 @@ const CONFIG_ARGS = [
   'warn',
 ];
 
-/** `development` serves the sources; `production` builds them first, as a release does. */
-export type PreviewMode = 'development' | 'production';
-
-export interface PreviewOptions {
-  mode: PreviewMode;
-  port: number;
-  outputDirectory: string;
-  log: Writable;
-}
-
-export async function startPreview({
-  mode,
-  port,
-  outputDirectory,
-  log,
-}: PreviewOptions): Promise<Stoppable> {
-  const outputArgs = ['--outDir', outputDirectory];
-  if (mode === 'production') {
-    await execa('vite', ['build', ...CONFIG_ARGS, ...outputArgs], {
-      cwd: PROJECT_DIRECTORY,
-      preferLocal: true,
-    });
-  }
-  const serveArgs =
-    mode === 'production' ? ['preview', ...outputArgs] : ['dev'];
+function startVite(
+  args: string[],
+  port: number,
+  log: Writable,
+): Promise<Stoppable> {
   return startSubprocess({
     name: 'The preview',
-    command: ['vite', ...serveArgs, ...CONFIG_ARGS, '--port', String(port)],
+    command: ['vite', ...args, ...CONFIG_ARGS, '--port', String(port)],
     readyUrl: formatLoopbackUrl(port),
     log,
   });
+}
+
+/** Serves the sources, with hot reload. */
+export function startDevelopmentPreview(
+  port: number,
+  log: Writable,
+): Promise<Stoppable> {
+  return startVite(['dev'], port, log);
+}
+
+/** Builds the app in production mode, as a release does, and serves the result. */
+export async function startProductionPreview(
+  port: number,
+  log: Writable,
+  outputDirectory: string,
+): Promise<Stoppable> {
+  const outputArgs = ['--outDir', outputDirectory];
+  await execa('vite', ['build', ...CONFIG_ARGS, ...outputArgs], {
+    cwd: PROJECT_DIRECTORY,
+    preferLocal: true,
+  });
+  return startVite(['preview', ...outputArgs], port, log);
 }

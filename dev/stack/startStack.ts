@@ -1,5 +1,4 @@
 import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 
 import type { Email, StackAddresses } from '../control/api';
 import { createControlApi } from '../control/createControlApi';
@@ -14,10 +13,8 @@ import { AdminClient } from './AdminClient';
 import type { CleanupStack } from './CleanupStack';
 import { FIRMWARE_PUBLIC_KEY } from './credentials';
 import { GoServer, type GoServerOptions } from './GoServer';
-import { type PreviewMode, startPreview } from './preview';
 
 export interface StackOptions extends GoServerOptions {
-  previewMode: PreviewMode;
   onEmail?(email: Email): void;
 }
 
@@ -27,12 +24,12 @@ export interface Stack extends StackAddresses {
   phones: PhoneRegistry;
 }
 
-/** Starts the inbox, the server, the simulator, the control server and the preview on an existing database. */
+/** Starts the inbox, the server, the simulator and the control server on an existing database. */
 export async function startStack(
   options: StackOptions,
   cleanup: CleanupStack,
 ): Promise<Stack> {
-  const { ports, databaseDsn, dataDirectory, log } = options;
+  const { ports, databaseDsn, dataDirectory } = options;
   const serverUrl = formatLoopbackUrl(ports.server);
   const addresses = {
     serverUrl,
@@ -80,14 +77,6 @@ export async function startStack(
   });
   const controlServer = await startControlServer(api, phones, ports.control);
   cleanup.addStep(() => controlServer.close());
-
-  const preview = await startPreview({
-    mode: options.previewMode,
-    port: ports.preview,
-    outputDirectory: path.join(dataDirectory, 'preview'),
-    log,
-  });
-  cleanup.addStep(() => preview.stop());
 
   return {
     ...addresses,
