@@ -3,7 +3,13 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 /** Directories whose files change often and hold nothing for the phone. */
-const UNWATCHED_DIRECTORIES = ['.dev', 'screenshots', 'server', 'test-results'];
+const UNWATCHED_DIRECTORIES = [
+  '.dev',
+  'build',
+  'screenshots',
+  'server',
+  'test-results',
+];
 
 const { WATTKEEP_SERVER_URL, WATTKEEP_STATION_URL } = process.env;
 const defaultConfig = getDefaultConfig(__dirname);
