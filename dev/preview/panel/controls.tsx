@@ -43,7 +43,7 @@ export function Toggle({
 export type Option<Value> = readonly [label: string, value: Value];
 
 /** Option values are compared by their JSON, so they may be objects. */
-export function Select<Value>({
+export function Select<const Value>({
   label,
   value,
   options,
