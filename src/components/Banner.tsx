@@ -42,7 +42,7 @@ export function Banner({
         {isLargeText && <Icon icon={icon} tone={tone} size={28} />}
         <Text
           variant="bodyStrong"
-          tone={tone === 'secondary' ? 'primary' : tone}
+          tone={tone === 'secondary' || actions.length > 0 ? 'primary' : tone}
         >
           {title}
         </Text>
@@ -91,7 +91,7 @@ function BannerAction({ action, tone }: BannerActionProps): ReactElement {
       onPress={action.onPress}
       style={styles.action}
     >
-      <Text variant="bodyStrong" style={styles.actionLabel}>
+      <Text variant="bodyStrong" tone={tone === 'secondary' ? 'accent' : tone}>
         {action.label}
       </Text>
       {action.isLoading && <Spinner tone={tone} />}
@@ -121,5 +121,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  actionLabel: { textDecorationLine: 'underline' },
 });

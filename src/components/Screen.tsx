@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
+import { FormScrollView } from './FormScrollView';
 import { ScreenFooter, ScreenFrame } from './ScreenFrame';
 
 type ScreenProps = PropsWithChildren<{
@@ -24,21 +25,17 @@ export function Screen({
   return (
     <ScreenFrame backdrop={backdrop}>
       {!isShort && header}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
+      <FormScrollView>
         {isShort && header}
         <View style={styles.content}>{children}</View>
         {isShort && footerBar}
-      </ScrollView>
+      </FormScrollView>
       {!isShort && footerBar}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.md,

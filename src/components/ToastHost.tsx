@@ -52,11 +52,12 @@ function ToastMessage({ tone, message }: ToastMessageProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toast: {
-    maxWidth: '92%',
-    minHeight: sizes.touchTarget,
+    width: '94%',
+    maxWidth: sizes.maxContentWidth,
+    minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radius.hero,
+    borderRadius: radius.tile,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.mutedFill,

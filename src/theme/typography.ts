@@ -20,6 +20,7 @@ export const typography = {
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 18 },
+  micro: { fontFamily: fonts.regular, fontSize: 11, lineHeight: 16 },
   overline: {
     fontFamily: fonts.semiBold,
     fontSize: 11,

@@ -17,6 +17,39 @@ export const components = {
     done: 'Done',
     failed: 'Failed',
   },
+  connection: {
+    remote: 'Remote',
+    direct: 'Direct',
+    live: '{{mode}} · Live',
+    connecting: 'Connecting',
+    offline: 'Offline',
+    unreachable: 'No connection',
+    updating: 'Updating',
+    lastSeen: 'Last seen {{timeAgo}}',
+    neverSeen: 'No readings yet',
+    offlineTitle: 'This station is offline',
+    offlineMessage: '{{lastSeen}}. Controls return when it reconnects.',
+    whatToCheck: 'What to check',
+    updatingTitle: 'Restarting to finish the update',
+    updatingMessage: 'Readings and controls return in a moment.',
+    noInternetTitle: 'This phone has no internet',
+    serverUnreachableTitle: "Can't reach Wattkeep",
+    notLiveMessage:
+      'Nothing here is live. Near a station, you can connect to it directly.',
+    directModeTitle: 'Direct Connect is on',
+    directModeMessage:
+      'Other stations, history and alerts wait until you leave it.',
+    leaveDirect: 'Leave Direct Connect',
+    directLostTitle: "Lost the station's Wi-Fi",
+    directLostMessage:
+      'Nothing here is live. Move closer, or join its Wi-Fi again.',
+    openWifiSettings: 'Open Wi-Fi settings',
+  },
+  warnings: {
+    lowCharge: 'Battery low',
+    highTemperature: 'Battery hot',
+    criticalTemperature: 'Battery overheating',
+  },
   crash: {
     title: 'Something went wrong',
     message:

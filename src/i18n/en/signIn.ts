@@ -1,1 +1,18 @@
-export const signIn = {} as const;
+export const signIn = {
+  tagline: 'Watch and control your power station, at home or off the grid.',
+  email: 'Email',
+  emailPlaceholder: 'you@example.com',
+  emailHint: 'New here? The same code creates your account.',
+  emailRequired: 'Enter your email address.',
+  emailInvalid: 'Enter an address like you@example.com.',
+  requestCode: 'Email me a code',
+  noAccount: 'No account or no internet?',
+  checkEmail: 'Check your email',
+  codeSent: 'We sent a 6-digit code to',
+  code: 'Sign-in code',
+  codeHint: 'The code works once, for 10 minutes.',
+  verify: 'Sign in',
+  resend: 'Resend code',
+  resendIn: 'Resend code in {{seconds}} s',
+  resent: 'A new code is on its way.',
+} as const;
