@@ -1,0 +1,89 @@
+// Package telemetry holds the rules for a station's frames: ranges, glitches and estimates.
+package telemetry
+
+import (
+	"math"
+
+	"wattkeep/server/internal/api"
+)
+
+const (
+	// rangeTolerance is how far outside its range a value is clamped instead of refused.
+	rangeTolerance = 5
+	// ratingFactor times a nominal rating is the largest plausible value.
+	ratingFactor = 2
+	minTempC     = -60
+	maxTempC     = 120
+)
+
+// NewReport returns the value to decode a report into. Its required numbers are NaN, which JSON
+// cannot express, so that a missing or null field is distinguishable from 0.
+func NewReport() api.TelemetryReport {
+	missing := math.NaN()
+	return api.TelemetryReport{SocPct: missing, WattsIn: missing, WattsOut: missing, WhRemaining: missing}
+}
+
+// normalize converts report to a frame without a station id or time. It returns false when a
+// required value is missing or implausible.
+func normalize(report *api.TelemetryReport, ratings Ratings) (*api.Telemetry, bool) {
+	maxWatts := float64(ratingFactor * ratings.RatedOutputW)
+	socPct, isSocValid := clamp(report.SocPct, 100)
+	wattsIn, isInputValid := clamp(report.WattsIn, maxWatts)
+	wattsOut, isOutputValid := clamp(report.WattsOut, maxWatts)
+	whRemaining, isEnergyValid := clamp(report.WhRemaining, float64(ratingFactor*ratings.CapacityWh))
+	if !isSocValid || !isInputValid || !isOutputValid || !isEnergyValid || !hasValidSettings(report) {
+		return nil, false
+	}
+	ports, arePortsValid := normalizePorts(report.Ports, maxWatts)
+	if !arePortsValid {
+		return nil, false
+	}
+	return &api.Telemetry{
+		SocPct:          int(math.Round(socPct)),
+		WattsIn:         wattsIn,
+		WattsOut:        wattsOut,
+		WhRemaining:     whRemaining,
+		TempC:           normalizeTemperature(report.TempC),
+		Charging:        report.Charging,
+		InputSource:     report.InputSource,
+		Ports:           ports,
+		ProfileID:       report.ProfileID,
+		MaxChargePct:    report.MaxChargePct,
+		MinDischargePct: report.MinDischargePct,
+	}, true
+}
+
+// clamp limits value to the range from 0 to maximum. It returns false for NaN and for a value
+// further out than rangeTolerance.
+func clamp(value, maximum float64) (float64, bool) {
+	return min(max(value, 0), maximum), value >= -rangeTolerance && value <= maximum+rangeTolerance
+}
+
+func hasValidSettings(report *api.TelemetryReport) bool {
+	return report.InputSource.Valid() && report.ProfileID.Valid() &&
+		report.MinDischargePct >= 0 && report.MinDischargePct < report.MaxChargePct && report.MaxChargePct <= 100
+}
+
+// normalizePorts clamps the watts of each port, and omits ports that only newer firmware knows.
+func normalizePorts(reported []api.PortState, maxWatts float64) ([]api.PortState, bool) {
+	ports := make([]api.PortState, 0, len(reported))
+	for _, port := range reported {
+		if !port.Key.Valid() {
+			continue
+		}
+		watts, isValid := clamp(port.Watts, maxWatts)
+		if !isValid {
+			return nil, false
+		}
+		port.Watts = watts
+		ports = append(ports, port)
+	}
+	return ports, true
+}
+
+func normalizeTemperature(tempC *float64) *float64 {
+	if tempC == nil || *tempC < minTempC || *tempC > maxTempC {
+		return nil
+	}
+	return tempC
+}
