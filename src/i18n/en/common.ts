@@ -1,0 +1,11 @@
+export const common = {
+  appName: 'Wattkeep',
+  save: 'Save',
+  done: 'Done',
+  useDirectConnect: 'Use Direct Connect',
+  openSettings: 'Open settings',
+  linkFailed: "Couldn't open that link.",
+  discardTitle: 'Discard your changes?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+} as const;

@@ -1,0 +1,31 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { useNotificationPermission } from '../../hooks/useNotifications';
+import { useNativeServices } from '../../native/NativeServicesContext';
+
+/** Shown while this phone may not display notifications. */
+export function PermissionBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { systemSettings } = useNativeServices();
+  const { permission } = useNotificationPermission();
+  if (permission !== 'denied') {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title={t('alertSettings.permissionDenied.title')}
+      message={t('alertSettings.permissionDenied.message')}
+      actions={[
+        {
+          label: t('common.openSettings'),
+          onPress: () => void systemSettings.openNotificationSettings(),
+        },
+      ]}
+    />
+  );
+}
