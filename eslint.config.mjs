@@ -13,7 +13,7 @@ const LAYER_DEPENDENCIES = {
   hooks: ['runtime', 'store', 'networking', 'theme', 'i18n', 'domain'],
   runtime: ['store', 'networking', 'i18n', 'domain'],
   store: ['domain'],
-  networking: ['domain'],
+  networking: ['store', 'domain'],
   components: ['theme', 'i18n'],
   theme: [],
   i18n: ['domain'],
