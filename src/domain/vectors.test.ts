@@ -72,7 +72,7 @@ describe('telemetry filter', () => {
     '$name',
     ({ overrides, omittedFields, expected }) => {
       const frame = { ...telemetry.baseReport, ...overrides };
-      omittedFields.forEach(field => delete frame[field]);
+      omittedFields.forEach(field => Reflect.deleteProperty(frame, field));
 
       const accepted = createTelemetryFilter(findModel(telemetry.model))(
         frame,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createNotification } from '../../../test/support/fixtures';
 import {
@@ -55,6 +55,9 @@ test('the next page loads at the end of the list', async () => {
       ? createPage([createNotification({ id: 'older', title: 'Power cut' })])
       : createPage([createNotification()], 'page-2'),
   );
+
+  const lastCard = await screen.findByText('Low battery');
+  await runEvent(() => fireEvent(lastCard, 'endReached'));
 
   expect(await screen.findByText('Power cut')).toBeOnTheScreen();
 });

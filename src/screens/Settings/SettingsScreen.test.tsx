@@ -1,12 +1,19 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../test/support/FakeHost';
-import { pressButton, renderApp } from '../../../test/support/renderApp';
+import {
+  pressButton,
+  renderApp,
+  runEvent,
+} from '../../../test/support/renderApp';
 
 async function openSettings() {
   const app = await renderApp();
-  await pressButton('Menu');
-  await pressButton('Settings');
+  // The drawer becomes accessible through animated props, which Jest does not apply.
+  const menuItem = screen.getByText('Settings', {
+    includeHiddenElements: true,
+  });
+  await runEvent(() => fireEvent.press(menuItem));
   return app;
 }
 
