@@ -18,6 +18,7 @@ export const chargingProfile = {
   floor: 'Discharge floor',
   usable: '{{energy}} usable. Outputs stop at {{floor}}.',
   spanTooSmall: 'Keep the ceiling at least {{span}} above the floor.',
+  unsaved: 'The station keeps its current profile.',
   saved: 'Charging profile saved',
   stopOutputsTitle: 'Outputs will stop',
   stopOutputsMessage:

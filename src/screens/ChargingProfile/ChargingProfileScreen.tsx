@@ -7,7 +7,6 @@ import {
   FIXED_PROFILES,
   getActiveProfile,
   isSameProfile,
-  isValidProfile,
 } from '../../domain/profiles';
 import { useCurrentStation } from '../../hooks/useStations';
 import { useStationStatus } from '../../hooks/useStationStatus';
@@ -62,10 +61,6 @@ export function ChargingProfileScreen(): ReactElement {
   const selectedId = chosenId ?? activeProfile.id;
   const selectedProfile =
     FIXED_PROFILES.find(({ id }) => id === selectedId) ?? customProfile;
-  const canSave =
-    isLive &&
-    isValidProfile(selectedProfile) &&
-    !isSameProfile(selectedProfile, activeProfile);
 
   function editCustomProfile(profile: ProfileCommand): void {
     setChosenId('custom');
@@ -76,7 +71,10 @@ export function ChargingProfileScreen(): ReactElement {
     <Screen
       header={header}
       footer={
-        <SaveProfileButton profile={selectedProfile} isDisabled={!canSave} />
+        <SaveProfileButton
+          profile={selectedProfile}
+          hasChanges={!isSameProfile(selectedProfile, activeProfile)}
+        />
       }
     >
       <StationStatusBanner />

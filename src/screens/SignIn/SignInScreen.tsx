@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
+import { Logo } from '../../components/illustrations/Logo';
 import { StationIllustration } from '../../components/illustrations/StationIllustration';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -33,13 +34,16 @@ export function SignInScreen({
       <View style={styles.brand}>
         <StationIllustration width={isSingleColumn ? 104 : 188} />
         <View style={styles.words}>
-          <Text
-            role="heading"
-            variant={isSingleColumn ? 'title' : 'headline'}
-            align="center"
-          >
-            {t('common.appName')}
-          </Text>
+          <Row style={styles.wordmark}>
+            <Logo size={isSingleColumn ? 26 : 34} />
+            <Text
+              role="heading"
+              variant={isSingleColumn ? 'title' : 'headline'}
+              align="center"
+            >
+              {t('common.appName')}
+            </Text>
+          </Row>
           <Text tone="secondary" align="center">
             {t('signIn.tagline')}
           </Text>
@@ -75,5 +79,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   words: { maxWidth: 288, gap: spacing.xs },
+  wordmark: { justifyContent: 'center', flexWrap: 'wrap' },
   rule: { flex: 1 },
 });

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { type Action, Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -17,6 +16,7 @@ import { useStations } from '../../hooks/useStations';
 import type { ScreenProps } from '../../routes/params';
 import { AlertsButton } from '../shared/AlertsButton';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
+import { LoadFailure } from '../shared/LoadFailure';
 import { PendingClaimBanner } from '../shared/PendingClaimBanner';
 import { StationCard } from './StationCard';
 import { StationCount } from './StationCount';
@@ -27,7 +27,8 @@ export function StationListScreen({
 }: ScreenProps<'StationList'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { data: stations, error, refetch } = useStations();
+  const query = useStations();
+  const { data: stations, error, refetch } = query;
   const serverProblem = useServerProblem();
   const reconnect = useReconnect();
   // The query also refetches by itself, which must not show the pull-to-refresh spinner.
@@ -64,12 +65,7 @@ export function StationListScreen({
       <Screen header={header}>
         {serverProblem === 'directMode' && <ConnectionBanner />}
         {error ? (
-          <ErrorState
-            title={t('stationList.loadFailed')}
-            message={formatter.formatError(error)}
-            onRetry={refreshStations}
-            secondaryAction={directConnect}
-          />
+          <LoadFailure title={t('stationList.loadFailed')} query={query} />
         ) : (
           <StationListSkeleton />
         )}
