@@ -1087,6 +1087,7 @@ components:
         deviceToken:
           type: string
           description: The token of `registerDevice`. Only a socket with one receives notifications.
+          x-oapi-codegen-extra-tags: { validate: 'omitempty,max=36' }
     ReadyMessage:
       type: object
       required: [type, serverTime]
@@ -1162,7 +1163,9 @@ components:
       required: [type, notificationId]
       properties:
         type: { type: string, enum: [ack] }
-        notificationId: { type: string }
+        notificationId:
+          type: string
+          x-oapi-codegen-extra-tags: { validate: 'required,max=36' }
     PingMessage:
       type: object
       description: Sent every 20 s. No `pong` within 10 s means that the connection is lost.

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net/netip"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -45,9 +46,9 @@ type Config struct {
 	FirmwareDir       string    `env:"FIRMWARE_DIR,notEmpty"`
 	FirmwarePublicKey PublicKey `env:"FIRMWARE_PUBLIC_KEY,notEmpty"`
 
-	NATSURL        string   `env:"NATS_URL"`
-	TrustedProxies []string `env:"TRUSTED_PROXIES"`
-	CORSOrigins    []string `env:"CORS_ORIGINS"`
+	NATSURL        string    `env:"NATS_URL"`
+	TrustedProxies []IPRange `env:"TRUSTED_PROXIES"`
+	CORSOrigins    []string  `env:"CORS_ORIGINS"`
 	// AuthRateLimit is the number of sign-in requests that one IP address may make in a minute.
 	AuthRateLimit int        `env:"AUTH_RATE_LIMIT" envDefault:"20"`
 	LogLevel      slog.Level `env:"LOG_LEVEL" envDefault:"info"`
@@ -66,6 +67,25 @@ func (k *PublicKey) UnmarshalText(text []byte) error {
 	return nil
 }
 
+// IPRange is a CIDR range or a single IP address.
+type IPRange struct {
+	netip.Prefix
+}
+
+// UnmarshalText implements encoding.TextUnmarshaler.
+func (r *IPRange) UnmarshalText(text []byte) error {
+	trimmed := strings.TrimSpace(string(text))
+	if address, err := netip.ParseAddr(trimmed); err == nil {
+		r.Prefix = netip.PrefixFrom(address, address.BitLen())
+		return nil
+	}
+	var err error
+	if r.Prefix, err = netip.ParsePrefix(trimmed); err != nil {
+		return fmt.Errorf("%sTRUSTED_PROXIES must list IP addresses or CIDR ranges: %w", prefix, err)
+	}
+	return nil
+}
+
 // Load reads environment, in the form of os.Environ. Its error names each missing or invalid variable.
 func Load(environment []string) (Config, error) {
 	config, err := parse[Config](environment)
@@ -73,8 +93,9 @@ func Load(environment []string) (Config, error) {
 		return Config{}, err
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
-	trimEach(config.TrustedProxies)
-	trimEach(config.CORSOrigins)
+	for index, origin := range config.CORSOrigins {
+		config.CORSOrigins[index] = strings.TrimSpace(origin)
+	}
 	return config, errors.Join(config.Database.validate(), config.SMTP.validate(), config.validate())
 }
 
@@ -89,10 +110,4 @@ func LoadDatabase(environment []string) (Database, error) {
 
 func parse[T any](environment []string) (T, error) {
 	return env.ParseAsWithOptions[T](env.Options{Prefix: prefix, Environment: env.ToMap(environment)})
-}
-
-func trimEach(values []string) {
-	for index, value := range values {
-		values[index] = strings.TrimSpace(value)
-	}
 }

@@ -44,7 +44,6 @@ func (c Config) validate() error {
 		check(isHTTPURL(c.PublicURL), "PUBLIC_URL", "must be an http or https URL"),
 		check(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET", fmt.Sprintf("must have at least %d bytes", minJWTSecretBytes)),
 		check(len(c.AdminToken) >= minAdminTokenBytes, "ADMIN_TOKEN", fmt.Sprintf("must have at least %d bytes", minAdminTokenBytes)),
-		check(matchesAll(c.TrustedProxies, isIPOrCIDR), "TRUSTED_PROXIES", "must list IP addresses or CIDR ranges"),
 		check(matchesAll(c.CORSOrigins, isOrigin), "CORS_ORIGINS", "must list origins such as https://example.com"),
 		check(c.AuthRateLimit > 0, "AUTH_RATE_LIMIT", "must be positive"),
 	)
@@ -74,9 +73,4 @@ func isHTTPURL(text string) bool {
 func isOrigin(text string) bool {
 	parsed, err := url.Parse(text)
 	return err == nil && isHTTPURL(text) && text == parsed.Scheme+"://"+parsed.Host
-}
-
-func isIPOrCIDR(text string) bool {
-	_, _, err := net.ParseCIDR(text)
-	return err == nil || net.ParseIP(text) != nil
 }

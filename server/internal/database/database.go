@@ -9,6 +9,7 @@ import (
 	"fmt"
 	"net"
 	"slices"
+	"strconv"
 	"time"
 
 	"github.com/go-sql-driver/mysql"
@@ -19,8 +20,11 @@ import (
 
 const (
 	dialTimeout = 5 * time.Second
-	// maxIdleTime is below the idle timeout of common proxies and of MySQL itself.
-	maxIdleTime = 3 * time.Minute
+	// ioTimeout ends a call on a partitioned network, also one that takes no context, such as a commit.
+	ioTimeout = 60 * time.Second
+	// serverIdleTimeout makes MySQL release the locks of an instance whose host has died.
+	serverIdleTimeout = 90 * time.Second
+	maxIdleTime       = serverIdleTimeout / 2
 )
 
 // MySQL error numbers.
@@ -34,7 +38,12 @@ const (
 
 // Open connects to dsn with a pool of at most maxConnections.
 func Open(dsn string, maxConnections int) (*gorm.DB, error) {
-	connector, err := newConnector(dsn)
+	return openPool(dsn, maxConnections, ioTimeout)
+}
+
+// openPool sets no read timeout when readTimeout is 0.
+func openPool(dsn string, maxConnections int, readTimeout time.Duration) (*gorm.DB, error) {
+	connector, err := newConnector(dsn, readTimeout)
 	if err != nil {
 		return nil, fmt.Errorf("parse database DSN: %w", err)
 	}
@@ -55,7 +64,7 @@ func Open(dsn string, maxConnections int) (*gorm.DB, error) {
 	return db, nil
 }
 
-func newConnector(dsn string) (driver.Connector, error) {
+func newConnector(dsn string, readTimeout time.Duration) (driver.Connector, error) {
 	config, err := mysql.ParseDSN(dsn)
 	if err != nil {
 		return nil, err
@@ -65,6 +74,12 @@ func newConnector(dsn string) (driver.Connector, error) {
 	config.InterpolateParams = true
 	config.ClientFoundRows = false
 	config.Timeout = dialTimeout
+	config.ReadTimeout = readTimeout
+	config.WriteTimeout = ioTimeout
+	if config.Params == nil {
+		config.Params = map[string]string{}
+	}
+	config.Params["wait_timeout"] = strconv.Itoa(int(serverIdleTimeout.Seconds()))
 	config.Logger = &mysql.NopLogger{}
 	// MySQL would round a time up to the precision of its DATETIME(3) column.
 	err = config.Apply(mysql.TimeTruncate(time.Millisecond), mysql.Charset("utf8mb4", "utf8mb4_bin"))

@@ -12,12 +12,21 @@ import (
 	"gorm.io/gorm"
 )
 
-const migrationLockWait = 10 * time.Minute
+const (
+	migrationLockWait = 10 * time.Minute
+	// One connection holds the lock while the other runs the statements.
+	migrationConnections = 2
+)
 
 // Migrate applies the pending SQL files of files in name order, under a lock shared by all
 // instances. It refuses a database that has a migration which files lacks.
-func Migrate(ctx context.Context, db *gorm.DB, files fs.FS) error {
+func Migrate(ctx context.Context, dsn string, files fs.FS) error {
 	migrations, err := loadMigrations(files)
+	if err != nil {
+		return err
+	}
+	// The pool has no read timeout, because altering a large table takes long.
+	db, err := openPool(dsn, migrationConnections, 0)
 	if err != nil {
 		return err
 	}
@@ -26,9 +35,9 @@ func Migrate(ctx context.Context, db *gorm.DB, files fs.FS) error {
 		return gormigrate.New(db.WithContext(ctx), options, migrations).Migrate()
 	})
 	if errors.Is(err, gormigrate.ErrUnknownPastMigration) {
-		return fmt.Errorf("the database schema is newer than this binary: %w", err)
+		err = fmt.Errorf("the database schema is newer than this binary: %w", err)
 	}
-	return err
+	return errors.Join(err, Close(db))
 }
 
 func loadMigrations(files fs.FS) ([]*gormigrate.Migration, error) {

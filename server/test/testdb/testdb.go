@@ -27,9 +27,9 @@ const (
 // New returns a database with the current schema. It is dropped when the test ends.
 func New(t testing.TB) *gorm.DB {
 	t.Helper()
-	db := Open(t, CreateDSN(t))
-	require.NoError(t, database.Migrate(context.Background(), db, migrations.Files))
-	return db
+	dsn := CreateDSN(t)
+	require.NoError(t, database.Migrate(context.Background(), dsn, migrations.Files))
+	return Open(t, dsn)
 }
 
 // Open connects to dsn until the test ends.
