@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+import { useCurrentStation } from '../../hooks/useStations';
+import { useUser } from '../../hooks/useUser';
+import { StationHeader } from '../shared/StationHeader';
+import { AddToProfileRow, ManageSection } from './ManageSection';
+import { NetworkSection } from './NetworkSection';
+import { StationSection } from './StationSection';
+
+export function DeviceInfoScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { profileStation } = useCurrentStation();
+  const isSignedIn = useUser() !== null;
+  return (
+    <Screen
+      header={
+        <StationHeader title={t('deviceInfo.title')} articleId="deviceInfo" />
+      }
+    >
+      <StationSection />
+      {profileStation && <NetworkSection station={profileStation} />}
+      {profileStation && <ManageSection station={profileStation} />}
+      {!profileStation && isSignedIn && <AddToProfileRow />}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
+import { Text } from '../../components/Text';
+import { useNativeServices } from '../../native/NativeServicesContext';
+import { spacing } from '../../theme/tokens';
+import { NumberedSteps } from './NumberedSteps';
+import { PairingIllustration } from './PairingIllustration';
+
+/** How to join the station's access point, while the app looks for it. `children` reports what answered instead. */
+export function AccessPointGuide({
+  children,
+}: PropsWithChildren): ReactElement {
+  const { t } = useTranslation();
+  const { device, systemSettings } = useNativeServices();
+  return (
+    <View style={styles.guide}>
+      <PairingIllustration />
+      <View style={styles.titles}>
+        <Text role="heading" variant="reading" align="center">
+          {t('directConnect.guide.title')}
+        </Text>
+        <Row style={styles.status}>
+          <Spinner />
+          <Text tone="secondary">{t('directConnect.guide.searching')}</Text>
+        </Row>
+      </View>
+      {children}
+      <NumberedSteps
+        steps={[
+          t('directConnect.guide.switchOn'),
+          t(`directConnect.guide.join.${device.platform}`),
+          t('directConnect.guide.return'),
+        ]}
+      />
+      {/* A denied permission cannot be told from the wrong network, so both remedies show. */}
+      {device.platform === 'ios' && (
+        <Banner
+          title={t('directConnect.localNetwork.remedyTitle')}
+          message={t('directConnect.localNetwork.remedyMessage')}
+          onPress={() => void systemSettings.openAppSettings()}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  guide: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  titles: { gap: spacing.xs },
+  status: { alignSelf: 'center' },
+});

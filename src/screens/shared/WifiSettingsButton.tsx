@@ -1,0 +1,23 @@
+import Wifi from 'lucide-react-native/icons/wifi';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { useNativeServices } from '../../native/NativeServicesContext';
+
+export function WifiSettingsButton(): ReactElement {
+  const { t } = useTranslation();
+  const { device, systemSettings } = useNativeServices();
+  return (
+    <Button
+      icon={Wifi}
+      // iOS permits no link to its Wi-Fi page.
+      label={t(
+        device.platform === 'ios'
+          ? 'common.openSettings'
+          : 'directConnect.guide.openWifiSettings',
+      )}
+      onPress={() => void systemSettings.openWifiSettings()}
+    />
+  );
+}
