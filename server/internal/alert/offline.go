@@ -14,7 +14,8 @@ const (
 	// offlineDelay is the time without telemetry after which the offline rule holds.
 	offlineDelay = 5 * time.Minute
 	// maxCheckGap is the longest time between two checks that still counts as uptime.
-	maxCheckGap = 90 * time.Second
+	maxCheckGap      = 90 * time.Second
+	maxCheckDuration = 30 * time.Second
 )
 
 // offlineRule is an offline rule with the time at which its station was last heard from.
@@ -26,6 +27,9 @@ type offlineRule struct {
 // CheckOfflineStations fires and re-arms the offline rules of all stations. It
 // must run more often than maxCheckGap, on any instance.
 func (e *Engine) CheckOfflineStations(ctx context.Context) error {
+	// A query that hangs would otherwise keep the scheduler from starting the next check.
+	ctx, cancel := context.WithTimeout(ctx, maxCheckDuration)
+	defer cancel()
 	now := e.clock.Now()
 	upSince, err := recordUptime(e.db.WithContext(ctx), now)
 	if err != nil {

@@ -71,6 +71,8 @@ func (f *EmailFallback) SendDueEmails(ctx context.Context) error {
 }
 
 func (f *EmailFallback) findDueEmails(ctx context.Context, dueBy time.Time) ([]dueEmail, error) {
+	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
+	defer cancel()
 	var batch []dueEmail
 	err := f.db.WithContext(ctx).Raw(`
 		SELECT notifications.*, users.email AS address, stations.name AS station_name, stations.time_zone,
@@ -91,6 +93,12 @@ func (f *EmailFallback) findDueEmails(ctx context.Context, dueBy time.Time) ([]d
 
 // attemptEmail returns database errors only: an SMTP error leaves the email due again.
 func (f *EmailFallback) attemptEmail(ctx context.Context, due dueEmail) error {
+	if err := ctx.Err(); err != nil {
+		return err
+	}
+	// An attempt runs to its end at shutdown; interrupting it could send the email twice.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), minEmailRetryDelay)
+	defer cancel()
 	if !due.IsNeeded {
 		return f.finishEmail(ctx, due)
 	}
@@ -103,10 +111,6 @@ func (f *EmailFallback) attemptEmail(ctx context.Context, due dueEmail) error {
 	if claim.Error != nil || claim.RowsAffected == 0 {
 		return claim.Error
 	}
-
-	// A claimed attempt runs to its end at shutdown; interrupting it could send the email twice.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), minEmailRetryDelay)
-	defer cancel()
 	if err := f.sendEmail(ctx, due); err != nil {
 		isRetried := age < deliveryWindow
 		f.logger.Error("sending a notification email failed", "notificationId", due.ID, "isRetried", isRetried, "error", err)

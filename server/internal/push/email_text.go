@@ -20,6 +20,8 @@ func composeEmail(due dueEmail) (subject, body string, err error) {
 	}
 	localTime := due.CreatedAt.In(location).Format("Mon 2 Jan 2006, 15:04 MST")
 	subject = replaceControlCharacters(due.StationName + ": " + due.Title)
+	// An ASCII subject is sent as it is, and a mail client would decode "=?" as the start of an RFC 2047 encoded word.
+	subject = strings.ReplaceAll(subject, "=?", "= ?")
 	body = fmt.Sprintf("%s\n%s\n\n%s\n", replaceControlCharacters(due.Body), localTime, emailFooter)
 	return subject, body, nil
 }
