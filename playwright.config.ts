@@ -43,5 +43,12 @@ export default defineConfig<SceneOptions>({
         contextOptions: { reducedMotion: 'reduce' },
       },
     },
+    {
+      name: 'bench',
+      testDir: 'test/bench',
+      testMatch: '*.ts',
+      testIgnore: '**/support/**',
+      timeout: 600_000,
+    },
   ],
 });

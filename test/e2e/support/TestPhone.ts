@@ -58,14 +58,23 @@ export class TestPhone {
   async signIn(email: string): Promise<void> {
     await this.page.getByRole('textbox', { name: 'Email' }).fill(email);
     const code = await receiveSignInCode(this.control, email, () =>
-      this.page.getByRole('button', { name: 'Send code' }).click(),
+      this.page.getByRole('button', { name: 'Email me a code' }).click(),
     );
-    await this.page.getByRole('textbox', { name: 'code' }).fill(code);
+    await this.page.getByRole('textbox', { name: 'Sign-in code' }).fill(code);
     await expect(this.page.getByRole('button', { name: 'Menu' })).toBeVisible();
   }
 
   /** Opens a station's Dashboard from Station List. */
   async openStation({ name }: { name: string }): Promise<void> {
-    await this.page.getByRole('button', { name }).click();
+    await this.page.getByRole('button', { name: `${name}, ` }).click();
+  }
+
+  /** Opens an entry of the drawer from Station List. */
+  async openFromMenu(name: string): Promise<void> {
+    await this.page.getByRole('button', { name: 'Menu' }).click();
+    await this.page
+      .getByRole('navigation', { name: 'Main menu' })
+      .getByRole('button', { name })
+      .click();
   }
 }
