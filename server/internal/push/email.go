@@ -97,8 +97,7 @@ func (f *EmailFallback) attemptEmail(ctx context.Context, due dueEmail) error {
 		return err
 	}
 	// An attempt runs to its end at shutdown; interrupting it could send the email twice.
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), minEmailRetryDelay)
-	defer cancel()
+	ctx = context.WithoutCancel(ctx)
 	if !due.IsNeeded {
 		return f.finishEmail(ctx, due)
 	}
@@ -106,7 +105,7 @@ func (f *EmailFallback) attemptEmail(ctx context.Context, due dueEmail) error {
 	age := now.Sub(due.CreatedAt)
 	// Scheduling the retry first claims this attempt and survives a crash during it.
 	retryAt := now.Add(min(max(age/4, minEmailRetryDelay), maxEmailRetryDelay))
-	claim := f.db.WithContext(ctx).Exec("UPDATE notifications SET email_due_at = ? WHERE id = ? AND email_due_at = ?",
+	claim := f.executeUpdate(ctx, "UPDATE notifications SET email_due_at = ? WHERE id = ? AND email_due_at = ?",
 		retryAt, due.ID, due.EmailDueAt)
 	if claim.Error != nil || claim.RowsAffected == 0 {
 		return claim.Error
@@ -132,5 +131,12 @@ func (f *EmailFallback) sendEmail(ctx context.Context, due dueEmail) error {
 }
 
 func (f *EmailFallback) finishEmail(ctx context.Context, due dueEmail) error {
-	return f.db.WithContext(ctx).Exec("UPDATE notifications SET email_due_at = NULL WHERE id = ?", due.ID).Error
+	return f.executeUpdate(ctx, "UPDATE notifications SET email_due_at = NULL WHERE id = ?", due.ID).Error
+}
+
+// executeUpdate has its own timeout, so that a slow SMTP server leaves time to record the email.
+func (f *EmailFallback) executeUpdate(ctx context.Context, statement string, arguments ...any) *gorm.DB {
+	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
+	defer cancel()
+	return f.db.WithContext(ctx).Exec(statement, arguments...)
 }
