@@ -74,6 +74,14 @@ func (c *stationConnection) resync() error {
 	return nil
 }
 
+// deactivate stops the connection from answering for its station.
+func (c *stationConnection) deactivate() {
+	c.ownershipMutex.Lock()
+	defer c.ownershipMutex.Unlock()
+	c.isActive = false
+	c.detach()
+}
+
 func (c *stationConnection) closeAfterFailure(err error) {
 	c.socket.Close(socket.CloseTryAgainLater, string(c.hub.toAPIError(err).Code))
 }
