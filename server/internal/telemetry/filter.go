@@ -49,6 +49,7 @@ func (f *Filter) Accept(report *api.TelemetryReport, stationID string, receivedA
 	if !isValid {
 		return nil, ErrOutOfRange
 	}
+	normalizeSettings(frame, f.lastAccepted)
 	frame.StationID = stationID
 	frame.TS = receivedAt.UTC().Truncate(time.Millisecond)
 

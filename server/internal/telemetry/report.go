@@ -31,7 +31,7 @@ func normalize(report *api.TelemetryReport, ratings Ratings) (*api.Telemetry, bo
 	wattsIn, isInputValid := clamp(report.WattsIn, maxWatts)
 	wattsOut, isOutputValid := clamp(report.WattsOut, maxWatts)
 	whRemaining, isEnergyValid := clamp(report.WhRemaining, float64(ratingFactor*ratings.CapacityWh))
-	if !isSocValid || !isInputValid || !isOutputValid || !isEnergyValid || !hasValidSettings(report) {
+	if !isSocValid || !isInputValid || !isOutputValid || !isEnergyValid {
 		return nil, false
 	}
 	ports, arePortsValid := normalizePorts(report.Ports, maxWatts)
@@ -59,9 +59,24 @@ func clamp(value, maximum float64) (float64, bool) {
 	return min(max(value, 0), maximum), value >= -rangeTolerance && value <= maximum+rangeTolerance
 }
 
-func hasValidSettings(report *api.TelemetryReport) bool {
-	return report.InputSource.Valid() && report.ProfileID.Valid() &&
-		report.MinDischargePct >= 0 && report.MinDischargePct < report.MaxChargePct && report.MaxChargePct <= 100
+// normalizeSettings repairs the fields that describe the station rather than measure it. They never
+// drop a frame, since that would show the station as offline and silence its alerts. previous may be nil.
+func normalizeSettings(frame, previous *api.Telemetry) {
+	if previous == nil {
+		previous = &api.Telemetry{InputSource: api.InputSourceNone, MaxChargePct: 100}
+	}
+	// A missing source must not look like an outage. An unknown one is not mains.
+	if frame.InputSource == "" {
+		frame.InputSource = previous.InputSource
+	} else if !frame.InputSource.Valid() {
+		frame.InputSource = api.InputSourceNone
+	}
+	if !frame.ProfileID.Valid() {
+		frame.ProfileID = api.ProfileIDCustom
+	}
+	if frame.MinDischargePct < 0 || frame.MinDischargePct >= frame.MaxChargePct || frame.MaxChargePct > 100 {
+		frame.MaxChargePct, frame.MinDischargePct = previous.MaxChargePct, previous.MinDischargePct
+	}
 }
 
 // normalizePorts clamps the watts of each port, and omits ports that only newer firmware knows.
