@@ -15,6 +15,7 @@ import {
 } from './variants';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
+const CAPTURE_TIMEOUT_MS = 120_000;
 
 export interface SceneOptions {
   /** `screenshot` writes pictures; `audit` fails on a layout problem at 320 pt with 2x text. */
@@ -50,12 +51,9 @@ export const scene = test.extend<
     { scope: 'worker', timeout: 240_000 },
   ],
 
-  capture: (
-    { browser, captureMode, featureDirectories },
-    provide,
-    { title, file },
-  ) =>
-    provide(async (phone, { name = title, prepare } = {}) => {
+  capture: ({ browser, captureMode, featureDirectories }, provide, testInfo) =>
+    provide(async (phone, { name = testInfo.title, prepare } = {}) => {
+      testInfo.setTimeout(testInfo.timeout + CAPTURE_TIMEOUT_MS);
       if (captureMode === 'audit') {
         await applyLayout(phone, TIGHTEST_LAYOUT);
         await prepare?.();
@@ -69,7 +67,7 @@ export const scene = test.extend<
       } else {
         const featureDirectory = path.join(
           OUTPUT_DIRECTORY,
-          path.parse(file).name,
+          path.parse(testInfo.file).name,
         );
         await mkdir(path.join(featureDirectory, 'frames'), { recursive: true });
         featureDirectories.add(featureDirectory);
