@@ -24,12 +24,15 @@ export function useStationDetection(): ProbeResult {
 /** The networks that the station can see. It scans once, and again only on `refetch`. */
 export function useWifiScan(serial: string): UseQueryResult<WifiNetwork[]> {
   const { stationClient, wifiBinding } = useRuntime();
-  return useQuery({
+  const scan = useQuery({
     queryKey: ['wifiNetworks', serial],
     queryFn: () => wifiBinding.runWithLease(() => scanNetworks(stationClient)),
     select: listDistinctNetworks,
-    // The end of the lease reconnects the server socket, which refreshes every query that is not static.
-    staleTime: 'static',
+    // The end of the lease reconnects the server socket, which refetches every enabled query.
+    enabled: false,
     gcTime: 0,
   });
+  const { refetch } = scan;
+  useEffect(() => void refetch(), [refetch]);
+  return scan;
 }

@@ -10,13 +10,15 @@ import { useNativeServices } from '../../native/NativeServicesContext';
 import { spacing } from '../../theme/tokens';
 import { NumberedSteps } from './NumberedSteps';
 import { PairingIllustration } from './PairingIllustration';
+import { useOpenLink } from './useOpenLink';
 
 /** How to join the station's access point, while the app looks for it. `children` reports what answered instead. */
 export function AccessPointGuide({
   children,
 }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
-  const { device, systemSettings } = useNativeServices();
+  const { device } = useNativeServices();
+  const openLink = useOpenLink();
   return (
     <View style={styles.guide}>
       <PairingIllustration />
@@ -42,7 +44,7 @@ export function AccessPointGuide({
         <Banner
           title={t('directConnect.localNetwork.remedyTitle')}
           message={t('directConnect.localNetwork.remedyMessage')}
-          onPress={() => void systemSettings.openAppSettings()}
+          onPress={() => openLink(settings => settings.openAppSettings())}
         />
       )}
     </View>

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { useNativeServices } from '../../native/NativeServicesContext';
+import { useOpenLink } from './useOpenLink';
 
 export function WifiSettingsButton(): ReactElement {
   const { t } = useTranslation();
-  const { device, systemSettings } = useNativeServices();
+  const { device } = useNativeServices();
+  const openLink = useOpenLink();
   return (
     <Button
       icon={Wifi}
@@ -17,7 +19,7 @@ export function WifiSettingsButton(): ReactElement {
           ? 'common.openSettings'
           : 'directConnect.guide.openWifiSettings',
       )}
-      onPress={() => void systemSettings.openWifiSettings()}
+      onPress={() => openLink(settings => settings.openWifiSettings())}
     />
   );
 }

@@ -1,0 +1,38 @@
+import { openDeviceInfo } from '../e2e/support/setupSteps';
+import { expect, scene } from './support/scene';
+
+scene('remote', async ({ addStation, openPhone, capture }) => {
+  const station = await addStation({ timeZone: 'America/Denver' });
+  const phone = await openPhone();
+  const { page } = phone;
+  await openDeviceInfo(phone, station);
+  await expect(page.getByText('MAC address')).toBeVisible();
+  await capture(phone);
+
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(phone, { name: 'rename' });
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Remove from profile' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await capture(phone, { name: 'remove' });
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Time zone' }).click();
+  await expect(page.getByRole('radio', { name: 'Denver' })).toBeVisible();
+  await capture(phone, { name: 'time zone' });
+});
+
+scene('direct', async ({ addStation, openPhone, capture }) => {
+  const station = await addStation();
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.joinAccessPoint(station);
+  await page.getByRole('button', { name: 'Use Direct Connect' }).click();
+  await page.getByRole('button', { name: 'Device Info' }).click();
+  await expect(page.getByText('Some changes need the internet')).toBeVisible();
+  await capture(phone);
+});
