@@ -14,6 +14,7 @@ import type { AlertSettings } from '../../domain/alertRules';
 import { usePreference } from '../../hooks/usePreference';
 import { useUser } from '../../hooks/useUser';
 import { useNativeServices } from '../../native/NativeServicesContext';
+import { useOpenLink } from '../shared/useOpenLink';
 
 /** The email switch is saved with the form. The background switch belongs to this phone and applies at once. */
 export function DeliverySection({
@@ -22,7 +23,8 @@ export function DeliverySection({
   isLocked: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const { device, systemSettings } = useNativeServices();
+  const { device } = useNativeServices();
+  const openLink = useOpenLink();
   const user = useUser();
   const { field } = useController<AlertSettings, 'emailAlertsEnabled'>({
     name: 'emailAlertsEnabled',
@@ -71,7 +73,7 @@ export function DeliverySection({
             title={t('alertSettings.batteryOptimization.title')}
             subtitle={t('alertSettings.batteryOptimization.description')}
             onPress={() =>
-              void systemSettings.openBatteryOptimizationSettings()
+              openLink(settings => settings.openBatteryOptimizationSettings())
             }
           />
         )}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { useNotificationPermission } from '../../hooks/useNotifications';
-import { useNativeServices } from '../../native/NativeServicesContext';
+import { useOpenLink } from './useOpenLink';
 
 /** Shown while this phone may not display notifications. */
 export function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { systemSettings } = useNativeServices();
+  const openLink = useOpenLink();
   const { permission } = useNotificationPermission();
   if (permission !== 'denied') {
     return null;
@@ -23,7 +23,8 @@ export function PermissionBanner(): ReactElement | null {
       actions={[
         {
           label: t('common.openSettings'),
-          onPress: () => void systemSettings.openNotificationSettings(),
+          onPress: () =>
+            openLink(settings => settings.openNotificationSettings()),
         },
       ]}
     />
