@@ -121,3 +121,12 @@ test('an access point that goes down cuts an open socket and refuses requests', 
     false,
   );
 });
+
+test('binding to Wi-Fi is not reported as a network change', () => {
+  phone.updateSettings(ON_ACCESS_POINT);
+  const { networkKey } = phone.getState();
+
+  phone.updateSettings({ isBoundToWifi: true });
+
+  expect(phone.getState().networkKey).toBe(networkKey);
+});

@@ -43,11 +43,12 @@ export function getStationRoute(phone: PhoneSettings): StationRoute {
   return usesMobileData ? null : { type: 'station', serial: phone.wifi.serial };
 }
 
+/** NetInfo watches the system's default network, which the app's binding does not change. */
 export function getNetworkStatus(phone: PhoneSettings): NetworkStatus {
   return {
     isConnected: phone.wifi.type !== 'none' || phone.hasMobileData,
     isServerReachable:
-      getInternetInterface(phone) !== null &&
+      getInternetInterface({ ...phone, isBoundToWifi: false }) !== null &&
       phone.serverCondition !== 'unreachable',
   };
 }
