@@ -48,11 +48,6 @@ for (const [title, options, text] of [
     'Charge to at least',
   ],
   ['app too old', { ...OLD_FIRMWARE, model: 'WK-6000' }, 'Update the app'],
-  [
-    'station offline',
-    { ...OLD_FIRMWARE, behavior: { isSilent: true } },
-    'install next to it',
-  ],
 ] as const) {
   scene(title, async ({ addStation, openPhone, capture }) => {
     const station = await addStation(options);
@@ -62,6 +57,21 @@ for (const [title, options, text] of [
     await capture(phone);
   });
 }
+
+scene('station offline', async ({ addStation, openPhone, capture }) => {
+  const station = await addStation(OLD_FIRMWARE);
+  const phone = await openPhone({ hasFakeClock: true });
+  await openStationScreen(phone, station, 'Firmware');
+  await expect(phone.page.getByText('Saved on this phone')).toBeVisible();
+  await station.setBehavior({ isSilent: true });
+  await expect(async () => {
+    await phone.page.clock.fastForward(61_000);
+    await expect(phone.page.getByText('install next to it')).toBeVisible({
+      timeout: 2_000,
+    });
+  }).toPass();
+  await capture(phone);
+});
 
 scene(
   'direct not checked',

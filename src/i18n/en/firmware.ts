@@ -46,7 +46,7 @@ export const firmware = {
       "Stay on the station's Wi-Fi with the app open until the transfer is done.",
     rejoin:
       "The station's Wi-Fi drops while it reboots. Join it again if your phone doesn't.",
-    done: 'The station is back, with its ports and charging profile as they were.',
+    done: 'The station has rebooted with the new firmware.',
   },
   confirm: {
     title: 'Install firmware {{version}}?',
@@ -90,7 +90,7 @@ export const firmware = {
     title: 'For Direct Connect',
     missing: 'Not on this phone yet',
     downloading: 'Downloading to this phone · {{percent}}',
-    ready: 'Saved on this phone, to install with no internet',
+    ready: 'Saved on this phone',
     failed: "Couldn't download it to this phone",
     retry: 'Download again',
   },

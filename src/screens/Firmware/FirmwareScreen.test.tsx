@@ -158,6 +158,16 @@ test('Install warns that outputs switch off before it starts a job', async () =>
   expect(server.getRequests(START_ROUTE)).toEqual([]);
 });
 
+test('the confirmation closes when another phone starts a job', async () => {
+  const { reportJob } = await openFirmware();
+  await pressButton('Install');
+
+  await reportJob({ state: 'downloading' });
+  await advanceTime(1_000);
+
+  expect(screen.queryByRole('button', { name: 'Install now' })).toBeNull();
+});
+
 test('a confirmed Install starts a job for the latest version', async () => {
   const { server } = await openFirmware();
   server.setHandler(START_ROUTE, () => ({ status: 201, body: createJob() }));

@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +21,10 @@ import { BlockerBanner } from './BlockerBanner';
 import { CheckBanner } from './CheckBanner';
 import { FirmwareHero } from './FirmwareHero';
 import { describeFailure, listStages } from './firmwareModel';
-import { InstallButton } from './InstallButton';
+import { InstallDialog } from './InstallDialog';
 import { ReleaseDetails } from './ReleaseDetails';
 import { StatusNote } from './StatusNote';
+import { useInstallFlow } from './useInstallFlow';
 
 export function FirmwareScreen({
   navigation,
@@ -37,6 +39,7 @@ export function FirmwareScreen({
   const installableRelease =
     status.type === 'available' || status.type === 'failed' ? release : null;
   const blocker = useInstallBlocker(station.serial, installableRelease);
+  const installFlow = useInstallFlow(blocker ? null : installableRelease);
   const needsCheck =
     !installableRelease && status.type !== 'running' && status.type !== 'done';
   const checkAgain = (): void => void checkQuery.refetch();
@@ -46,11 +49,24 @@ export function FirmwareScreen({
 
   function renderFooter(): ReactElement | null {
     if (installableRelease) {
+      // A retry needs no second confirmation.
+      const action =
+        status.type === 'failed'
+          ? {
+              label: t('components.retry'),
+              icon: RefreshCw,
+              onPress: installFlow.startInstall,
+            }
+          : {
+              label: t('firmware.install'),
+              icon: Download,
+              onPress: () => installFlow.setIsConfirming(true),
+            };
       return (
-        <InstallButton
-          release={installableRelease}
-          isRetry={status.type === 'failed'}
-          isBlocked={blocker !== null}
+        <Button
+          {...action}
+          isDisabled={blocker !== null}
+          isLoading={installFlow.isStarting}
         />
       );
     }
@@ -115,6 +131,9 @@ export function FirmwareScreen({
         />
       )}
       <StatusNote status={status} mode={mode} checkedAt={checkedAt} />
+      {release && (
+        <InstallDialog version={release.version} flow={installFlow} />
+      )}
     </Screen>
   );
 }

@@ -69,6 +69,15 @@ describe('bars', () => {
     expect(describeGaps(bars, 'week', t)).toMatch(/^No data for Tue,? 5 Jan:/);
   });
 
+  test('a day that began seconds ago is not a gap yet', () => {
+    const bars = getBars(
+      { energy: { 0: [1, 1] } },
+      Date.parse('2027-01-05T00:00:10Z'),
+    );
+
+    expect(describeGaps(bars, 'week', t)).toBeNull();
+  });
+
   test('several gaps are counted', () => {
     const bars = getBars({ energy: { 0: [1, 1] } });
 

@@ -10,6 +10,8 @@ import { formatWallClock } from './historyPeriod';
 
 export const WH_PER_KWH = 1000;
 const HOUR_MS = 60 * 60_000;
+/** The server stores energy in batches, so a slot that has just begun is not a gap yet. */
+const RECORDING_DELAY_MS = 60_000;
 
 export interface ChartBar {
   /** The UTC start, which stays unique when a local hour repeats. */
@@ -42,7 +44,7 @@ export function createBars(
       ...labels,
       key: slot.start,
       energy,
-      isFuture: !energy && start > now,
+      isFuture: !energy && start > now - RECORDING_DELAY_MS,
     };
   });
 }
