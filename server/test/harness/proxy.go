@@ -33,7 +33,7 @@ const (
 // StartProxy forwards a loopback port to target until the test ends.
 func StartProxy(t testing.TB, target string) *Proxy {
 	t.Helper()
-	listener := listen(t, anyLoopbackPort)
+	listener := listenOnLoopback(t)
 	p := &Proxy{listener: listener, target: target, connections: map[net.Conn]struct{}{}}
 	go p.acceptConnections()
 	t.Cleanup(func() {
