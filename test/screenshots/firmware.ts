@@ -58,6 +58,17 @@ for (const [title, options, text] of [
   });
 }
 
+scene('loading and error', async ({ addStation, openPhone, capture }) => {
+  const phone = await openPhone();
+  // An unanswered check times out after 10 s.
+  await phone.page.route('**/firmware/latest?*', () => undefined);
+  await openStationScreen(phone, await addStation(), 'Firmware');
+  await capture(phone, { name: 'loading' });
+
+  await expect(phone.page.getByText("Couldn't check")).toBeVisible();
+  await capture(phone, { name: 'check failed' });
+});
+
 scene('station offline', async ({ addStation, openPhone, capture }) => {
   const station = await addStation(OLD_FIRMWARE);
   const phone = await openPhone({ hasFakeClock: true });

@@ -48,6 +48,6 @@ export const history = {
   direct: {
     title: "History isn't available in Direct Connect",
     message:
-      'History is kept by Wattkeep online. To see it, sign in and connect to this station over the internet.',
+      'History is kept online. Open this station over the internet to see it.',
   },
 } as const;

@@ -9,13 +9,12 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/showToast';
 import { Spinner } from '../../components/Spinner';
 import { useFileStatus } from '../../hooks/useFirmwareStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useServerProblem } from '../../hooks/useServerProblem';
-import { useNativeServices } from '../../native/NativeServicesContext';
 import type { FirmwareRelease } from '../../networking/generated/server';
+import { useOpenLink } from '../shared/useOpenLink';
 import { formatFileSize } from './firmwareModel';
 
 interface ReleaseDetailsProps {
@@ -32,13 +31,7 @@ export function ReleaseDetails({
 }: ReleaseDetailsProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { systemSettings } = useNativeServices();
-
-  function openNotes(): void {
-    systemSettings
-      .openUrl(release.notesUrl)
-      .catch(() => showToast(t('common.linkFailed'), 'error'));
-  }
+  const openLink = useOpenLink();
 
   return (
     <ListGroup>
@@ -51,7 +44,7 @@ export function ReleaseDetails({
           size: formatFileSize(release.sizeBytes, formatter).text,
         })}
         trailing={<Icon icon={ExternalLink} tone="secondary" size={18} />}
-        onPress={openNotes}
+        onPress={() => openLink(settings => settings.openUrl(release.notesUrl))}
       />
       {isInstallable && <FileRow release={release} onRetry={onRetryDownload} />}
     </ListGroup>
