@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
 
 import type { TextTone, Tone } from '../theme/colors';
-import { typography } from '../theme/typography';
+import { useTheme } from '../theme/ThemeContext';
+import { fonts, readingSizes } from '../theme/typography';
 import { Dot } from './Dot';
 import { Row } from './Row';
 import { Text } from './Text';
 
-const VARIANTS = {
-  small: { value: 'reading', unit: 'caption' },
-  medium: { value: 'title', unit: 'body' },
-  large: { value: 'headline', unit: 'body' },
-  hero: { value: 'display', unit: 'heading' },
-} as const;
+/** The part of the font size that Poppins leaves empty above and below digits, and that is trimmed. */
+const LEADING_TRIM_RATIO = 0.1;
 
 const ALIGNMENTS = {
   left: 'flex-start',
@@ -28,7 +25,7 @@ interface ReadingProps {
   dotTone?: Tone;
   /** How a screen reader says the value and unit, such as "312 watts". */
   spoken?: string;
-  size?: keyof typeof VARIANTS;
+  size?: keyof typeof readingSizes;
   tone?: TextTone;
   align?: keyof typeof ALIGNMENTS;
 }
@@ -44,6 +41,8 @@ export function Reading({
   tone = 'primary',
   align = 'left',
 }: ReadingProps): ReactElement {
+  const { colors } = useTheme();
+  const fontSizes = readingSizes[size];
   return (
     <View
       accessible
@@ -58,23 +57,33 @@ export function Reading({
           </Text>
         </Row>
       )}
-      <Text variant={VARIANTS[size].value} tone={tone} align={align}>
+      <NativeText
+        style={[
+          styles.value,
+          {
+            fontSize: fontSizes.value,
+            marginVertical: -fontSizes.value * LEADING_TRIM_RATIO,
+            color: colors.text[tone],
+            textAlign: align,
+          },
+        ]}
+      >
         {value}
         {unit ? (
-          // A nested line height applies to the whole line on phones, so it must match the value's.
-          <Text
-            variant={VARIANTS[size].unit}
-            tone="secondary"
-            style={{ lineHeight: typography[VARIANTS[size].value].lineHeight }}
-          >
-            {` ${unit}`}
-          </Text>
+          <NativeText
+            style={[
+              styles.unit,
+              { fontSize: fontSizes.unit, color: colors.text.secondary },
+            ]}
+          >{` ${unit}`}</NativeText>
         ) : null}
-      </Text>
+      </NativeText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  value: { fontFamily: fonts.bold, includeFontPadding: false },
+  unit: { fontFamily: fonts.medium },
   reading: { flexShrink: 1, maxWidth: '100%' },
 });

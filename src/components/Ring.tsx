@@ -1,7 +1,13 @@
-import { type PropsWithChildren, type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  Line,
+  LinearGradient,
+  Stop,
+} from 'react-native-svg';
 
 import type { Tone } from '../theme/colors';
 import { useEasedValue } from '../theme/motion';
@@ -30,6 +36,7 @@ export function Ring({
   children,
 }: RingProps): ReactElement {
   const { colors } = useTheme();
+  const gradientId = useId();
   const center = size / 2;
   const ringRadius = center - strokeWidth / 2 - MARKER_OVERHANG;
   const circumference = 2 * Math.PI * ringRadius;
@@ -48,11 +55,19 @@ export function Ring({
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.drawing}>
         <Svg width={size} height={size}>
+          <Defs>
+            <LinearGradient id={gradientId} x1="1" y1="0" x2="0" y2="0">
+              <Stop offset="0.2" stopColor={colors.graphic.accent} />
+              <Stop offset="1" stopColor={colors.accentHighlight} />
+            </LinearGradient>
+          </Defs>
           <Circle {...circle} stroke={colors.track} />
           {percent > 0 && (
             <AnimatedCircle
               {...circle}
-              stroke={colors.graphic[tone]}
+              stroke={
+                tone === 'accent' ? `url(#${gradientId})` : colors.graphic[tone]
+              }
               strokeLinecap="round"
               strokeDasharray={[circumference, circumference]}
               animatedProps={arcProps}

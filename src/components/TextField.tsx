@@ -37,6 +37,7 @@ export function TextField({
   hint,
   error,
   isPassword = false,
+  placeholder,
   onFocus,
   onBlur,
   ...inputProps
@@ -64,6 +65,8 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
+          // A placeholder cannot wrap, and the label says the same.
+          placeholder={isLargeText ? undefined : placeholder}
           placeholderTextColor={colors.text.secondary}
           cursorColor={colors.graphic.accent}
           secureTextEntry={isPassword && !isRevealed}

@@ -7,6 +7,8 @@ export interface Colors {
   card: string;
   mutedFill: string;
   accentFill: string;
+  /** The color into which an accent ring fades. */
+  accentHighlight: string;
   border: string;
   cardBorder: string;
   fieldOutline: string;
@@ -34,6 +36,7 @@ export const darkColors: Colors = {
   card: '#111827',
   mutedFill: '#171F2E',
   accentFill: '#34D399',
+  accentHighlight: '#6EE7B7',
   border: '#374151',
   cardBorder: '#1F2937',
   fieldOutline: '#6B7280',
@@ -71,6 +74,7 @@ export const lightColors: Colors = {
   card: '#FFFFFF',
   mutedFill: '#F4F5F7',
   accentFill: '#10B981',
+  accentHighlight: '#047857',
   border: '#E5E7EB',
   cardBorder: '#E5E7EB',
   fieldOutline: '#6B7280',

@@ -36,6 +36,7 @@ function createHeroTheme(
     gradient,
     colors: {
       ...colors,
+      accentHighlight: tones.secondary,
       border: applyOpacity(primary, 0.14),
       cardBorder: applyOpacity(tones.accent, 0.2),
       track: applyOpacity(primary, 0.12),

@@ -31,3 +31,11 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** Font sizes of a reading. They have no line height, because value and unit share one line. */
+export const readingSizes = {
+  small: { value: 20, unit: 12 },
+  medium: { value: 24, unit: 14 },
+  large: { value: 32, unit: 14 },
+  hero: { value: 48, unit: 18 },
+} as const;

@@ -21,7 +21,7 @@ scene('charging', async ({ addStation, openPhone, capture }) => {
 
 scene('warnings', async ({ addStation, openPhone, capture }) => {
   const station = await addStation({
-    name: 'Workshop behind the boathouse 🔋',
+    name: 'Workshop behind the boathouse',
     model: 'WK-6000',
     readings: {
       socPct: 100,

@@ -27,7 +27,7 @@ scene('stations', async ({ addStation, openPhone, capture }) => {
 
 scene('extreme values', async ({ addStation, openPhone, capture }) => {
   await addStation({
-    name: 'Workshop behind the boathouse 🔋',
+    name: 'Workshop behind the boathouse',
     model: 'WK-6000',
     readings: { socPct: 100, wattsOut: 3600, tempC: 56 },
   });

@@ -4,7 +4,7 @@ export const ports = {
   descriptions: {
     ac: 'Wall outlets',
     v12: 'Car socket',
-    usb: 'USB-A and USB-C',
+    usb: 'Charging ports',
   },
   off: 'Off',
   turningOn: 'Turning on…',
@@ -12,6 +12,5 @@ export const ports = {
   noResponse: "Port didn't respond",
   totalOutput: 'Total output',
   load: '{{load}} of the {{ratedOutput}} it can supply',
-  footnote:
-    'A switch turns its whole group on or off, and shows on every phone.',
+  footnote: 'A switch turns its whole group on or off.',
 } as const;

@@ -2,7 +2,7 @@ export const signIn = {
   tagline: 'Watch and control your power station, at home or off the grid.',
   email: 'Email',
   emailPlaceholder: 'you@example.com',
-  emailHint: 'New here? The same code creates your account.',
+  emailHint: 'New here? This also creates your account.',
   emailRequired: 'Enter your email address.',
   emailInvalid: 'Enter an address like you@example.com.',
   requestCode: 'Email me a code',
@@ -13,6 +13,6 @@ export const signIn = {
   codeHint: 'The code works once, for 10 minutes.',
   verify: 'Sign in',
   resend: 'Resend code',
-  resendIn: 'Resend code in {{seconds}} s',
+  resendIn: 'Resend code in {{seconds}}\u00A0s',
   resent: 'A new code is on its way.',
 } as const;

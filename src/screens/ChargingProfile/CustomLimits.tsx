@@ -78,6 +78,7 @@ export function CustomLimits({
 const styles = StyleSheet.create({
   limits: {
     gap: spacing.sm,
+    paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Reading } from '../../components/Reading';
 import { Ring } from '../../components/Ring';
@@ -9,7 +9,11 @@ import { getNetWatts } from '../../domain/estimates';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTelemetry } from '../../hooks/useTelemetry';
 import { getChargeWarning } from '../shared/warningModel';
-import { type HeroPartProps, selectRingMarkers } from './dashboardModel';
+import {
+  getChargeTextSize,
+  type HeroPartProps,
+  selectRingMarkers,
+} from './dashboardModel';
 
 interface ChargeRingProps extends HeroPartProps {
   size: number;
@@ -23,6 +27,7 @@ export function ChargeRing({
   isReadingOutside,
 }: ChargeRingProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const socPct = useTelemetry(serial, telemetry => telemetry.socPct);
   const markers = useTelemetry(serial, selectRingMarkers) ?? [];
   const isLow = useTelemetry(serial, getChargeWarning) !== null;
@@ -34,7 +39,7 @@ export function ChargeRing({
       <Reading
         {...charge}
         spoken={`${t('dashboard.charge')}: ${charge.spoken}`}
-        size="hero"
+        size={getChargeTextSize(size, fontScale)}
         align="center"
       />
       <NetPower serial={serial} />

@@ -44,9 +44,10 @@ export function selectRingMarkers({
 }
 
 // Widths in points at a font scale of 1: "3,600 W", and rings around "100 %".
-const POWER_READING_WIDTH = 74;
-const MIN_RING_SIZE = 124;
-const MIN_FLANKED_RING_SIZE = 144;
+const POWER_READING_WIDTH = 80;
+const MIN_RING_SIZE = 116;
+const MIN_FLANKED_RING_SIZE = 132;
+const MIN_RING_SIZE_FOR_HERO_TEXT = 160;
 const MAX_RING_SIZE = 184;
 
 interface RingLayout {
@@ -70,4 +71,12 @@ export function getRingLayout(
   return heroWidth >= MIN_RING_SIZE * fontScale
     ? { arrangement: 'stacked', size: Math.min(heroWidth, maxSize) }
     : { arrangement: 'outside', size: MIN_RING_SIZE };
+}
+
+/** The largest type size at which "100 %" clears a ring of `ringSize` points. */
+export function getChargeTextSize(
+  ringSize: number,
+  fontScale: number,
+): 'hero' | 'large' {
+  return ringSize >= MIN_RING_SIZE_FOR_HERO_TEXT * fontScale ? 'hero' : 'large';
 }

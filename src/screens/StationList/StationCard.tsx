@@ -61,7 +61,7 @@ export const StationCard = memo(function StationCard({
       aria-label={sentence.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Dashboard', { serial })}
     >
-      <Card aria-hidden>
+      <Card aria-hidden style={styles.card}>
         <StationCardHeader
           serial={serial}
           name={name}
@@ -99,6 +99,7 @@ export const StationCard = memo(function StationCard({
 });
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.md },
   readings: {
     flexDirection: 'row',
     alignItems: 'center',

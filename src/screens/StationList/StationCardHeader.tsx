@@ -39,11 +39,11 @@ export const StationCardHeader = memo(function StationCardHeader({
         <Ring
           key={serial}
           percent={socPct}
-          size={58}
+          size={54}
           strokeWidth={4}
           tone={ringTone}
         >
-          <StationIllustration width={30} isLit={ringTone !== 'secondary'} />
+          <StationIllustration width={28} isLit={ringTone !== 'secondary'} />
         </Ring>
       )}
       <View style={styles.names}>

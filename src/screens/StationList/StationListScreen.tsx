@@ -14,6 +14,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useReconnect, useServerProblem } from '../../hooks/useServerProblem';
 import { useStations } from '../../hooks/useStations';
 import type { ScreenProps } from '../../routes/params';
+import { useLayout } from '../../theme/useLayout';
 import { AlertsButton } from '../shared/AlertsButton';
 import { ConnectionBanner } from '../shared/ConnectionBanner';
 import { LoadFailure } from '../shared/LoadFailure';
@@ -27,6 +28,7 @@ export function StationListScreen({
 }: ScreenProps<'StationList'>): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isSingleColumn } = useLayout();
   const query = useStations();
   const { data: stations, error, refetch } = query;
   const serverProblem = useServerProblem();
@@ -112,6 +114,9 @@ export function StationListScreen({
     );
   }
 
+  const directConnectButton = !isDirectConnectInBanner && (
+    <Button variant="secondary" {...directConnect} />
+  );
   return (
     <ListScreen
       header={header}
@@ -126,12 +131,12 @@ export function StationListScreen({
       renderItem={station => <StationCard station={station} />}
       isRefreshing={isRefreshing}
       onRefresh={refreshStations}
+      // A small screen has room to pin only one button.
+      listFooter={isSingleColumn && directConnectButton}
       footer={
         <>
           <Button {...addStation} />
-          {!isDirectConnectInBanner && (
-            <Button variant="secondary" {...directConnect} />
-          )}
+          {!isSingleColumn && directConnectButton}
         </>
       }
     />

@@ -15,7 +15,7 @@ export function StationListSkeleton(): ReactElement {
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index}>
           <Row gap="md">
-            <Skeleton height={56} width={56} shape="full" />
+            <Skeleton height={48} width={48} shape="full" />
             <View style={styles.lines}>
               <Skeleton height={16} width="50%" />
               <Skeleton height={12} width="35%" />

@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   box: {
     flex: 1,
     paddingVertical: spacing.md,
-    borderRadius: radius.tile,
+    borderRadius: radius.banner,
     borderWidth: 1,
     borderColor: colors.fieldOutline,
     backgroundColor: colors.card,
