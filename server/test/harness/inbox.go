@@ -34,7 +34,7 @@ type Inbox struct {
 // StartInbox runs an Inbox on loopback until the test ends.
 func StartInbox(t testing.TB) *Inbox {
 	t.Helper()
-	listener := listen(t, anyLoopbackPort)
+	listener := listenOnLoopback(t)
 	inbox := &Inbox{Addr: listener.Addr().String(), t: t}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{inbox: inbox}, nil

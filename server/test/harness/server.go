@@ -62,7 +62,7 @@ func (s *Server) Stop() {
 func (s *Server) Restart() {
 	s.t.Helper()
 	s.Stop()
-	publicListener, adminListener := listen(s.t, anyLoopbackPort), listen(s.t, anyLoopbackPort)
+	publicListener, adminListener := listenOnLoopback(s.t), listenOnLoopback(s.t)
 	s.URL, s.AdminURL = "http://"+publicListener.Addr().String(), "http://"+adminListener.Addr().String()
 
 	instance, err := app.New(context.Background(), s.buildOptions())
@@ -102,9 +102,9 @@ func (s *Server) buildOptions() app.Options {
 	return options
 }
 
-func listen(t testing.TB, address string) net.Listener {
+func listenOnLoopback(t testing.TB) net.Listener {
 	t.Helper()
-	listener, err := net.Listen("tcp", address)
+	listener, err := net.Listen("tcp", anyLoopbackPort)
 	require.NoError(t, err)
 	return listener
 }
