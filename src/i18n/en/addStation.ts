@@ -75,7 +75,7 @@ export const addStation = {
       station_unreachable:
         "Your phone is no longer on the station's Wi-Fi. Join it again, then retry.",
       response_invalid:
-        "The station sent a reply that Wattkeep couldn't read. Switch it off and on, rejoin its Wi-Fi and retry.",
+        "The station sent a reply that Wattkeep couldn't read. Move closer, rejoin its Wi-Fi and retry.",
       join_timeout:
         "The station didn't get online within 90 seconds. Move it closer to your router and retry.",
       claim_unconfirmed:

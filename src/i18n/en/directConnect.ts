@@ -15,7 +15,7 @@ export const directConnect = {
     invalidReply: {
       title: "That didn't answer like a station",
       message:
-        "Check that you're on the station's own Wi-Fi, not your router's. If you are, switch the station off and on.",
+        "Check that you're on the station's own Wi-Fi, not your router's. If you are, move closer and rejoin it.",
     },
     openWifiSettings: 'Open Wi-Fi settings',
   },

@@ -8,6 +8,7 @@ import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useNativeServices } from '../../native/NativeServicesContext';
 import { spacing } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 import { NumberedSteps } from './NumberedSteps';
 import { PairingIllustration } from './PairingIllustration';
 import { useOpenLink } from './useOpenLink';
@@ -18,12 +19,17 @@ export function AccessPointGuide({
 }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { device } = useNativeServices();
+  const { isSingleColumn } = useLayout();
   const openLink = useOpenLink();
   return (
     <View style={styles.guide}>
       <PairingIllustration />
       <View style={styles.titles}>
-        <Text role="heading" variant="reading" align="center">
+        <Text
+          role="heading"
+          variant={isSingleColumn ? 'heading' : 'reading'}
+          align="center"
+        >
           {t('directConnect.guide.title')}
         </Text>
         <Row style={styles.status}>
