@@ -9,6 +9,7 @@ import (
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/cors"
+	"github.com/gofiber/fiber/v2/middleware/pprof"
 	"github.com/valyala/fasthttp"
 
 	"wattkeep/server/internal/apierror"
@@ -72,6 +73,7 @@ func NewAdminServer(settings config.Config, services Services, logger *slog.Logg
 	}
 
 	app.Use(recoverPanics(logger), setResponseHeaders, requireAdmin(settings.AdminToken))
+	app.Use(pprof.New())
 	app.Use(requireBodyType(fiber.MIMEApplicationJSON, fiber.MIMEMultipartForm), limitDuration(adminRequestTimeout))
 	middlewares := []adminapi.StrictMiddlewareFunc{validateRequests(apierror.NewValidator())}
 	adminapi.RegisterHandlers(app, adminapi.NewStrictHandler(&handlers{Services: services}, middlewares))

@@ -14,22 +14,40 @@ import (
 
 const unitLocal = "unit"
 
+// The read buffers hold a typical message. A larger one takes more reads.
+const (
+	phoneReadBufferBytes   = 256
+	stationReadBufferBytes = 1024
+)
+
 // registerSockets accepts every Origin: a socket authenticates with a token and never with a cookie.
 func (h *handlers) registerSockets(app *fiber.App, logger *slog.Logger) {
-	settings := websocket.Config{
-		// A pooled write buffer costs an idle socket nothing.
-		WriteBufferPool: &sync.Pool{},
-		// The default handler sends the panic value to the client.
-		RecoverHandler: func(*websocket.Conn) {
-			if value := recover(); value != nil {
-				logPanic(logger, value)
-			}
-		},
-	}
-	app.Get("/ws", websocket.New(func(conn *websocket.Conn) { h.Hub.ServePhone(conn.Conn) }, settings))
-	app.Get("/ws/station", h.requireUnit, websocket.New(func(conn *websocket.Conn) {
-		h.Hub.ServeStation(conn.Conn, conn.Locals(unitLocal).(station.Unit))
-	}, settings))
+	// Each socket moves to a goroutine of its own and its handler returns, so that it does not hold
+	// the upgrade request and the HTTP buffers, about 8 KB, for as long as it is open.
+	app.Server().KeepHijackedConns = true
+	app.Server().ReduceMemoryUsage = true
+	// A pooled write buffer costs an idle socket nothing.
+	writeBuffers := &sync.Pool{}
+
+	app.Get("/ws", websocket.New(func(upgraded *websocket.Conn) {
+		conn := upgraded.Conn
+		go serveSocket(logger, func() { h.Hub.ServePhone(conn) })
+	}, websocket.Config{ReadBufferSize: phoneReadBufferBytes, WriteBufferPool: writeBuffers}))
+
+	app.Get("/ws/station", h.requireUnit, websocket.New(func(upgraded *websocket.Conn) {
+		conn, unit := upgraded.Conn, upgraded.Locals(unitLocal).(station.Unit)
+		go serveSocket(logger, func() { h.Hub.ServeStation(conn, unit) })
+	}, websocket.Config{ReadBufferSize: stationReadBufferBytes, WriteBufferPool: writeBuffers}))
+}
+
+// serveSocket confines a panic to its socket.
+func serveSocket(logger *slog.Logger, serve func()) {
+	defer func() {
+		if value := recover(); value != nil {
+			logPanic(logger, value)
+		}
+	}()
+	serve()
 }
 
 func (h *handlers) requireUnit(c *fiber.Ctx) error {

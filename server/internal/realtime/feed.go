@@ -18,11 +18,14 @@ const (
 	reportRenewalInterval = 30 * time.Second
 	// watchedReportDuration outlasts two lost renewals.
 	watchedReportDuration = 3 * reportRenewalInterval
+	// frameBatchDelay is the longest that a frame without a change of ports or profile is held back.
+	frameBatchDelay = 20 * time.Millisecond
 )
 
 // feed passes the messages of one station to the phones that subscribe to it on this instance.
 type feed struct {
 	stationID        string
+	batch            *socket.Batch
 	supersededFrames prometheus.Counter
 	unsubscribes     []func()
 
@@ -34,6 +37,7 @@ type feed struct {
 // feedRegistry has one feed for each station with a subscribed phone.
 type feedRegistry struct {
 	broker           broker.Broker
+	batch            *socket.Batch
 	supersededFrames prometheus.Counter
 	reportInterval   []byte
 
@@ -44,6 +48,7 @@ type feedRegistry struct {
 func newFeedRegistry(messageBroker broker.Broker, supersededFrames prometheus.Counter) *feedRegistry {
 	return &feedRegistry{
 		broker:           messageBroker,
+		batch:            socket.NewBatch(frameBatchDelay),
 		supersededFrames: supersededFrames,
 		feeds:            map[string]*feed{},
 		reportInterval: encodeMessage(api.SetReportIntervalMessage{
@@ -80,7 +85,7 @@ func (r *feedRegistry) unsubscribe(stationID string, phone *socket.Socket) {
 }
 
 func (r *feedRegistry) openFeed(stationID string) *feed {
-	opened := &feed{stationID: stationID, supersededFrames: r.supersededFrames}
+	opened := &feed{stationID: stationID, batch: r.batch, supersededFrames: r.supersededFrames}
 	opened.unsubscribes = []func(){
 		r.broker.Subscribe(getStationSubject(stationID, topicTelemetry), opened.sendFrame),
 		r.broker.Subscribe(getStationSubject(stationID, topicEvents), opened.sendEvent),
@@ -118,12 +123,19 @@ func (f *feed) removePhone(phone *socket.Socket) (phoneCount int) {
 	return len(f.phones)
 }
 
+// sendFrame batches payload. An empty payload follows a frame that must not wait for the batch.
 func (f *feed) sendFrame(payload []byte) {
 	f.mutex.Lock()
 	defer f.mutex.Unlock()
+	if len(payload) == 0 {
+		for _, phone := range f.phones {
+			phone.Flush()
+		}
+		return
+	}
 	f.frameCount++
 	for _, phone := range f.phones {
-		if phone.SendLatest(f.stationID, payload) {
+		if f.batch.SendLatest(phone, f.stationID, payload) {
 			f.supersededFrames.Inc()
 		}
 	}

@@ -68,7 +68,3 @@ func (h *Hub) encodeError(err error, stationID *string) []byte {
 func encodePong() []byte {
 	return encodeMessage(api.PongMessage{Type: api.PongMessageTypePong})
 }
-
-func encodeTelemetry(frame *api.Telemetry, ageMs int64) []byte {
-	return encodeMessage(api.TelemetryMessage{Type: api.TelemetryMessageTypeTelemetry, Telemetry: *frame, AgeMs: ageMs})
-}

@@ -3,6 +3,7 @@ package realtime
 import (
 	"encoding/json"
 	"errors"
+	"slices"
 	"sync"
 
 	"github.com/fasthttp/websocket"
@@ -71,35 +72,37 @@ func (c *stationConnection) replaceOlderConnections() {
 	c.unsubscribes = append(c.unsubscribes, c.hub.broker.Subscribe(subject, func(newestID []byte) {
 		if string(newestID) != connectionID {
 			c.socket.Close(socket.CloseReplaced, "replaced by a newer connection")
+			// A broker handler must not wait for ownershipMutex.
+			go c.deactivate()
 		}
 	}))
 	c.hub.broker.Publish(subject, []byte(connectionID))
 }
 
-// handleMessage decodes every message as telemetry first, so that a frame is decoded only once.
+// handleMessage tries every message as telemetry first, so that a frame is decoded only once.
 func (c *stationConnection) handleMessage(payload []byte) error {
-	message := api.StationTelemetryMessage{Telemetry: telemetry.NewReport()}
-	decodeErr := json.Unmarshal(payload, &message)
-	switch messageType := string(message.Type); {
-	case messageType == "":
-		return errMalformed
+	report, isReport := decodeReport(payload)
+	if isReport && c.hasHandshake {
+		c.handleTelemetry(report)
+		return nil
+	}
+	switch messageType, err := decodeType(payload); {
+	case err != nil:
+		return err
 	case messageType == string(api.HandshakeMessageTypeHandshake):
 		return dispatchMessage(c.hub.validator, payload, c.handleHandshake)
 	case !c.hasHandshake:
 		return errHandshakeRequired
-	case message.Type != api.StationTelemetryMessageTypeTelemetry:
-		return c.handleOtherMessage(messageType, payload)
-	case decodeErr != nil:
-		c.hub.metrics.droppedFrames.WithLabelValues(dropMalformed).Inc()
-		return describeDecodeError(decodeErr)
 	default:
-		c.handleTelemetry(&message.Telemetry)
-		return nil
+		return c.handleOtherMessage(messageType, payload)
 	}
 }
 
 func (c *stationConnection) handleOtherMessage(messageType string, payload []byte) error {
 	switch messageType {
+	case string(api.StationTelemetryMessageTypeTelemetry):
+		c.hub.metrics.droppedFrames.WithLabelValues(dropMalformed).Inc()
+		return describeDecodeError(json.Unmarshal(payload, &api.StationTelemetryMessage{}))
 	case string(api.NetworkMessageTypeNetwork):
 		return dispatchMessage(c.hub.validator, payload, c.handleNetwork)
 	case string(api.CommandResultMessageTypeCommandResult):
@@ -141,6 +144,17 @@ func (c *stationConnection) handleTelemetry(report *api.TelemetryReport) {
 		}
 	}
 	c.hub.broker.Publish(c.ownership.telemetrySubject, encodeTelemetry(frame, 0))
+	if hasControlChange(previous, frame) {
+		c.hub.broker.Publish(c.ownership.telemetrySubject, nil)
+	}
+}
+
+// hasControlChange reports whether frame may show the effect of a command.
+func hasControlChange(previous, frame *api.Telemetry) bool {
+	isSamePortState := func(left, right api.PortState) bool { return left.Key == right.Key && left.On == right.On }
+	return previous == nil || !slices.EqualFunc(previous.Ports, frame.Ports, isSamePortState) ||
+		previous.ProfileID != frame.ProfileID ||
+		previous.MaxChargePct != frame.MaxChargePct || previous.MinDischargePct != frame.MinDischargePct
 }
 
 func getDropReason(err error) string {
@@ -180,8 +194,5 @@ func (c *stationConnection) handleFirmwareReport(message api.StationFirmwareMess
 
 func (c *stationConnection) release() {
 	callAll(c.unsubscribes)
-	c.ownershipMutex.Lock()
-	defer c.ownershipMutex.Unlock()
-	c.isActive = false
-	c.detach()
+	c.deactivate()
 }

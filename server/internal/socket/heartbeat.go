@@ -30,7 +30,7 @@ func (s *Socket) checkHeartbeat() {
 		return
 	default:
 		s.isAwaitingPong = true
-		s.appendLocked(entry{frameType: websocket.PingMessage})
+		s.sendControlLocked(websocket.PingMessage, nil)
 	}
 	s.timer.Reset(s.timeouts.Heartbeat)
 }

@@ -65,6 +65,8 @@ type Socket struct {
 	isWriting      bool
 	// closeCode is 0 while the socket is open.
 	closeCode int
+	// closeDeadline ends every read and write of a closing socket.
+	closeDeadline time.Time
 }
 
 // New takes over conn and starts the greeting timeout. clock drives the rate limit.
@@ -82,6 +84,8 @@ func New(conn *websocket.Conn, timeouts Timeouts, clock clockwork.Clock) *Socket
 		s.admitFrame()
 		return nil
 	})
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
 	s.timer = time.AfterFunc(timeouts.Greeting, func() { s.Close(CloseTimeout, "no auth or handshake message") })
 	return s
 }
@@ -140,20 +144,20 @@ func (s *Socket) closeLocked(code int, reason string) {
 	if s.closeCode != 0 {
 		return
 	}
-	s.closeCode = code
+	s.closeCode, s.closeDeadline = code, time.Now().Add(closeTimeout)
 	s.timer.Stop()
 	// 1006 means that the connection is already gone, and is never sent.
 	if code != websocket.CloseAbnormalClosure {
-		s.appendLocked(entry{frameType: websocket.CloseMessage, payload: websocket.FormatCloseMessage(code, reason)})
+		s.sendControlLocked(websocket.CloseMessage, websocket.FormatCloseMessage(code, reason))
 	}
-	// Closing a hijacked connection does nothing, so a deadline ends the reader and a blocked writer.
-	_ = s.conn.NetConn().SetDeadline(time.Now().Add(closeTimeout))
+	// A deadline ends the reader and a blocked writer, and leaves time for the closing handshake.
+	_ = s.conn.NetConn().SetDeadline(s.closeDeadline)
 }
 
-// Release waits for the writer and returns the close code. The connection is pooled once its
-// handler returns, so the handler must call Release first.
+// Release waits for the writer, closes the connection and returns the close code.
 func (s *Socket) Release() (closeCode int) {
 	s.Close(websocket.CloseInternalServerErr, "")
 	s.writer.Wait()
+	_ = s.conn.Close()
 	return s.closeCode
 }
