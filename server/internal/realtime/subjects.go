@@ -5,7 +5,8 @@ type topic string
 
 // Topics that the station's connection publishes and the feeds subscribe to.
 const (
-	// topicTelemetry carries encoded telemetry messages, of which only the newest matters.
+	// topicTelemetry carries encoded telemetry messages, of which only the newest matters. An empty
+	// payload means that the preceding frame must not wait for its batch.
 	topicTelemetry topic = "telemetry"
 	// topicEvents carries other encoded messages for every subscribed phone.
 	topicEvents topic = "events"
