@@ -30,6 +30,20 @@ test('a notification is displayed and acknowledged in the background', async () 
   ]);
 });
 
+test('a notification that arrives hours late states when it was raised', async () => {
+  const { services, server } = await startWithPermission('granted');
+  jest.setSystemTime(new Date(2026, 2, 8, 18, 0));
+
+  await deliverNotification(server, {
+    body: 'Cabin is at 19 %.',
+    createdAt: new Date(2026, 2, 8, 14, 5).toISOString(),
+  });
+
+  expect(services.notifications.displayed[0].body).toMatch(
+    /^Sun,? 2:05\sPM · Cabin is at 19 %\.$/,
+  );
+});
+
 test.each([
   ['criticalTemperature', 'critical'],
   ['highUse', 'warning'],

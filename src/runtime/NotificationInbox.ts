@@ -1,4 +1,5 @@
 import { getNotificationSeverity } from '../domain/notificationSeverity';
+import { Formatter } from '../i18n/Formatter';
 import type { Unsubscribe } from '../native/NativeServices';
 import type { Notification } from '../networking/generated/server';
 import {
@@ -10,6 +11,9 @@ import type { CoreRuntime } from './Runtime';
 
 /** Longer than the 24 hours for which the server repeats an unacknowledged notification. */
 const RECEIPT_RETENTION_MS = 7 * 24 * 60 * 60_000;
+
+/** A notification that arrives later than this states its time, so that its values do not read as current. */
+const MAX_DELIVERY_DELAY_MS = 2 * 60_000;
 
 export const NOTIFICATIONS_KEY = ['notifications'];
 
@@ -59,7 +63,8 @@ export class NotificationInbox {
 
   private async handleNotification(notification: Notification): Promise<void> {
     const { services, connections, queryClient } = this.core;
-    const { id, type, stationId, title, body } = notification;
+    const { id, type, stationId, title } = notification;
+    const body = this.formatBody(notification);
     const receipt = this.store
       .getState()
       .receipts.find(other => other.id === id);
@@ -81,9 +86,29 @@ export class NotificationInbox {
       this.store.setState({ hasUnread: true });
       void queryClient.invalidateQueries({ queryKey: NOTIFICATIONS_KEY });
       if (!isDisplayed) {
-        this.blockedListeners.forEach(listener => listener(notification));
+        this.blockedListeners.forEach(listener =>
+          listener({ ...notification, body }),
+        );
       }
     }
+  }
+
+  private formatBody({ body, createdAt }: Notification): string {
+    if (Date.now() - Date.parse(createdAt) <= MAX_DELIVERY_DELAY_MS) {
+      return body;
+    }
+    const { i18n, services, preferencesStore } = this.core;
+    const formatter = new Formatter(
+      i18n.t,
+      services.device.getLanguageTag(),
+      preferencesStore.getState().temperatureUnit,
+    );
+    const time = formatter.formatDate(createdAt, {
+      weekday: 'short',
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+    return i18n.t('alerts.delayedBody', { time, body });
   }
 
   private storeReceipt(id: string, isDisplayed: boolean): void {

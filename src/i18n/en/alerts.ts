@@ -3,6 +3,7 @@ export const alerts = {
   titleUnread: 'Alerts, new',
   today: 'Today',
   yesterday: 'Yesterday',
+  delayedBody: '{{time}} · {{body}}',
   emptyTitle: 'No alerts yet',
   emptyMessage:
     'A low battery, a hot station or a power cut will show up here for 90 days.',
