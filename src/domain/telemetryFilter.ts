@@ -1,26 +1,30 @@
 import { array, boolean, number, object, string } from 'yup';
 
-import type { Telemetry } from '../networking/generated/server';
+import type {
+  InputSource,
+  PortState,
+  Telemetry,
+} from '../networking/generated/server';
 import { PORT_KEYS } from './commands';
 import type { StationModel } from './models';
+import { FIXED_PROFILES } from './profiles';
 
 const CLAMP_TOLERANCE = 5;
 const TEMPERATURE_RANGE_C = { min: -60, max: 120 };
 const MAX_CHARGE_STEP_PCT = 20;
 const CHARGE_STEP_WINDOW_MS = 30_000;
+const KNOWN_INPUT_SOURCES: InputSource[] = ['mains', 'solar', 'vehicle'];
 
 const frameSchema = object({
   socPct: number().required(),
   wattsIn: number().required(),
   wattsOut: number().required(),
   whRemaining: number().required(),
-  inputSource: string().required(),
-  profileId: string().required(),
   maxChargePct: number().required(),
   minDischargePct: number().required(),
   ports: array(
     object({
-      key: string().required().oneOf(PORT_KEYS),
+      key: string().required(),
       on: boolean().required(),
       watts: number().required(),
     }),
@@ -41,7 +45,7 @@ export function createTelemetryFilter(model: StationModel): TelemetryFilter {
   let previousSocPct: number | null = null;
 
   return (frame, receivedAt) => {
-    const telemetry = clampFrame(frame, model);
+    const telemetry = normalizeFrame(frame, model);
     if (!telemetry) {
       return null;
     }
@@ -63,7 +67,11 @@ export function createTelemetryFilter(model: StationModel): TelemetryFilter {
   };
 }
 
-function clampFrame(frame: Telemetry, model: StationModel): Telemetry | null {
+/** An input source, profile or port that newer firmware adds does not drop the frame. */
+function normalizeFrame(
+  frame: Telemetry,
+  model: StationModel,
+): Telemetry | null {
   if (!frameSchema.isValidSync(frame)) {
     return null;
   }
@@ -71,7 +79,9 @@ function clampFrame(frame: Telemetry, model: StationModel): Telemetry | null {
   const wattsIn = clampValue(frame.wattsIn, 2 * model.ratedOutputW);
   const wattsOut = clampValue(frame.wattsOut, 2 * model.ratedOutputW);
   const whRemaining = clampValue(frame.whRemaining, 2 * model.capacityWh);
+  const ports = normalizePorts(frame.ports, 2 * model.ratedOutputW);
   if (
+    ports === null ||
     socPct === null ||
     wattsIn === null ||
     wattsOut === null ||
@@ -92,7 +102,29 @@ function clampFrame(frame: Telemetry, model: StationModel): Telemetry | null {
     wattsOut,
     whRemaining,
     tempC: isValidTemperature ? tempC : null,
+    ports,
+    inputSource: KNOWN_INPUT_SOURCES.includes(frame.inputSource)
+      ? frame.inputSource
+      : 'none',
+    profileId:
+      FIXED_PROFILES.find(({ id }) => id === frame.profileId)?.id ?? 'custom',
   };
+}
+
+/** Omits unknown ports. Returns null when the watts of a known port are out of range. */
+function normalizePorts(
+  reported: PortState[],
+  maxWatts: number,
+): PortState[] | null {
+  const ports: PortState[] = [];
+  for (const port of reported.filter(({ key }) => PORT_KEYS.includes(key))) {
+    const watts = clampValue(port.watts, maxWatts);
+    if (watts === null) {
+      return null;
+    }
+    ports.push({ ...port, watts });
+  }
+  return ports;
 }
 
 /** Clamps `value` to 0..`max`, or returns null when it is further out than the tolerance. */
