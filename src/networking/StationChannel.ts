@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { ApiError } from '../domain/ApiError';
 import { COMMAND_TIMEOUT_MS, type StationCommand } from '../domain/commands';
+import { isJobActive } from '../domain/firmwareJob';
 import type { ConnectionMode, Subscription } from '../domain/stationStatus';
 import type { LiveStore } from '../store/liveStore';
 import {
@@ -104,13 +105,10 @@ export class StationChannel {
     if (!this.sendMessage({ type: 'subscribe', stationId: id })) {
       return;
     }
-    if (this.mode === 'remote') {
-      // The stored job may have ended meanwhile. The server repeats one that is still active.
-      this.liveStore.setState(state =>
-        state.firmwareJobs[serial]?.job.stationId === id
-          ? putFirmwareJob(state, serial, null)
-          : {},
-      );
+    const job = this.liveStore.getState().firmwareJobs[serial]?.job;
+    if (this.mode === 'remote' && job?.stationId === id && isJobActive(job)) {
+      // The job may have ended meanwhile. The server repeats one that is still active.
+      this.liveStore.setState(state => putFirmwareJob(state, serial, null));
     }
     this.setSubscription(serial, {
       subscribedAt: Date.now(),
