@@ -1,5 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -31,6 +36,9 @@ export function App({
   runtime,
   safeAreaMetrics = initialWindowMetrics,
 }: AppProps): ReactElement {
+  // The navigator's `onReady` would leave the splash screen over a first screen that throws.
+  useEffect(() => void runtime.services.hideSplashScreen(), [runtime]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={safeAreaMetrics}>

@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useUser } from '../hooks/useUser';
-import { useNativeServices } from '../native/NativeServicesContext';
 import { useTheme } from '../theme/ThemeContext';
 import { DrawerMenu } from './DrawerMenu';
 import { MainStack } from './MainStack';
@@ -20,7 +19,6 @@ const Drawer = createDrawerNavigator();
 export function Routes(): ReactElement {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
-  const { hideSplashScreen } = useNativeServices();
   const isSignedIn = useUser() !== null;
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
@@ -34,7 +32,6 @@ export function Routes(): ReactElement {
           card: colors.card,
         },
       }}
-      onReady={() => void hideSplashScreen()}
     >
       <Drawer.Navigator
         drawerContent={({ navigation }) => (
