@@ -47,42 +47,44 @@ export function DrawerMenu({
   }
 
   return (
-    <SafeAreaView
+    // A phone ignores `aria-*` on SafeAreaView: only View converts them.
+    <View
       role="navigation"
       aria-label={t('drawer.label')}
       aria-hidden={!isOpen}
-      edges={['top', 'bottom', 'left']}
       style={styles.menu}
     >
-      <ScrollView contentContainerStyle={styles.content}>
-        <Row gap="md" style={styles.brand}>
-          <Logo size={36} />
-          <Text variant="title">{t('common.appName')}</Text>
-        </Row>
-        <View accessible>
-          <Text variant="overline" tone="secondary">
-            {t('drawer.signedInAs')}
+      <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.menu}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Row gap="md" style={styles.brand}>
+            <Logo size={36} />
+            <Text variant="title">{t('common.appName')}</Text>
+          </Row>
+          <View accessible>
+            <Text variant="overline" tone="secondary">
+              {t('drawer.signedInAs')}
+            </Text>
+            <Text variant="bodyStrong">{user.email}</Text>
+          </View>
+          <Divider />
+          <View style={styles.menu}>
+            {MENU_ITEMS.map(({ routeName, icon }) => (
+              <ListRow
+                key={routeName}
+                title={t(`drawer.${routeName}`)}
+                icon={icon}
+                tone={routeName === 'StationList' ? 'accent' : 'secondary'}
+                trailing={null}
+                onPress={() => openScreen(routeName)}
+              />
+            ))}
+          </View>
+          <Text variant="caption" tone="secondary">
+            {t('settings.versionNumber', { version: device.appVersion })}
           </Text>
-          <Text variant="bodyStrong">{user.email}</Text>
-        </View>
-        <Divider />
-        <View style={styles.menu}>
-          {MENU_ITEMS.map(({ routeName, icon }) => (
-            <ListRow
-              key={routeName}
-              title={t(`drawer.${routeName}`)}
-              icon={icon}
-              tone={routeName === 'StationList' ? 'accent' : 'secondary'}
-              trailing={null}
-              onPress={() => openScreen(routeName)}
-            />
-          ))}
-        </View>
-        <Text variant="caption" tone="secondary">
-          {t('settings.versionNumber', { version: device.appVersion })}
-        </Text>
-      </ScrollView>
-    </SafeAreaView>
+        </ScrollView>
+      </SafeAreaView>
+    </View>
   );
 }
 

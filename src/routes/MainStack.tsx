@@ -34,7 +34,8 @@ export function MainStack(): ReactElement {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a swipe anywhere goes back by default, which competes with the sliders and the chart.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenListeners={{
         state: ({ data }) => endUnusedDirectMode(data.state.routes),
       }}
