@@ -1,12 +1,9 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { useBackInterceptor } from './useBackInterceptor';
 
 interface DiscardGuardProps {
   hasChanges: boolean;
@@ -25,14 +22,7 @@ export function DiscardGuard({
     null,
   );
 
-  usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (action.type === 'POP_TO_TOP') {
-      // The station is gone, so there is nothing left to save to.
-      navigation.dispatch(action);
-    } else {
-      setBlockedAction(action);
-    }
-  });
+  useBackInterceptor(hasChanges, setBlockedAction);
 
   return (
     <ConfirmDialog
