@@ -8,6 +8,7 @@ import {
   renderApp,
   runEvent,
 } from '../../../test/support/renderApp';
+import { joinAccessPoint } from '../../../test/support/startRuntime';
 
 const PUT_RULES = 'PUT /stations/station-1/alerts';
 const DEFAULT_RULES = [
@@ -146,6 +147,21 @@ test('leaving with an unsaved edit asks first', async () => {
 
   await pressButton('Back');
   await pressButton('Keep editing');
+
+  expect(getLowChargeField()).toHaveDisplayValue('35');
+});
+
+test('an edit survives the background while Direct Connect is looking for a lost access point', async () => {
+  const { runtime, services, station } = await openAlertSettings();
+  await advanceTime(61_000);
+  joinAccessPoint(station);
+  await runEvent(() => runtime.connections.direct.start());
+  await runEvent(() => station.setReachable(false));
+  await advanceTime(10_000);
+  await typeLowCharge('35');
+
+  await runEvent(() => services.setForeground(false));
+  await runEvent(() => services.setForeground(true));
 
   expect(getLowChargeField()).toHaveDisplayValue('35');
 });

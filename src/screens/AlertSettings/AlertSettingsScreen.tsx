@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useAlertSettings } from '../../hooks/useAlertSettings';
+import { useServerProblem } from '../../hooks/useServerProblem';
 import { useCurrentStation } from '../../hooks/useStations';
-import { useConnectionMode } from '../../hooks/useStationStatus';
 import type { Station } from '../../networking/generated/server';
 import { AlertsUnavailable } from '../shared/AlertsUnavailable';
 import { LoadFailure } from '../shared/LoadFailure';
@@ -14,8 +14,8 @@ import { AlertSettingsForm } from './AlertSettingsForm';
 
 export function AlertSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { serial, name, profileStation } = useCurrentStation();
-  const isDirect = useConnectionMode(serial) === 'direct';
+  const { name, profileStation } = useCurrentStation();
+  const isDirectMode = useServerProblem() === 'directMode';
   const header = (
     <TaskHeader
       title={t('alertSettings.title')}
@@ -24,7 +24,7 @@ export function AlertSettingsScreen(): ReactElement {
     />
   );
 
-  if (isDirect || !profileStation) {
+  if (isDirectMode || !profileStation) {
     return (
       <Screen header={header}>
         <AlertsUnavailable />
