@@ -1,6 +1,8 @@
 import type { JSXElementConstructor, PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { NotificationSeverity } from '../domain/notificationSeverity';
+
 export type Unsubscribe = () => void;
 
 /** Keychain or Keystore storage. A read rejects while an Android phone is locked. */
@@ -38,7 +40,6 @@ export interface AppLifecycle {
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
-export type NotificationSeverity = 'critical' | 'warning' | 'info';
 
 export interface LocalNotification {
   id: string;
