@@ -32,7 +32,7 @@ export function searchTimeZones(query: string): TimeZoneChoice[] {
   }));
 }
 
-/** Turns `America/New_York` into `America/New York`. */
+/** Turns `America/New_York` into `America / New York`, which can wrap between words. */
 export function formatTimeZone(name: string): string {
-  return name.replace(/_/g, ' ');
+  return name.replace(/_/g, ' ').replace(/\//g, ' / ');
 }

@@ -36,3 +36,23 @@ scene('direct', async ({ addStation, openPhone, capture }) => {
   await expect(page.getByText('Some changes need the internet')).toBeVisible();
   await capture(phone);
 });
+
+scene(
+  'no connection',
+  async ({ addStation, createStation, openPhone, capture }) => {
+    const station = await addStation();
+    const phone = await openPhone();
+    const { page } = phone;
+    await openDeviceInfo(phone, station);
+    await expect(page.getByText('MAC address')).toBeVisible();
+    await phone.joinAccessPoint(await createStation(), {
+      hasMobileData: false,
+    });
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await capture(phone);
+
+    await page.getByRole('button', { name: 'Change Wi-Fi network' }).click();
+    await expect(page.getByText('This is a different station')).toBeVisible();
+    await capture(phone, { name: 'different station' });
+  },
+);

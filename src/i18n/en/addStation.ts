@@ -2,7 +2,7 @@ export const addStation = {
   title: 'Add Station',
   changeNetworkTitle: 'Change Wi-Fi',
   continue: 'Continue',
-  found: 'Your phone is on this station',
+  found: 'Station found',
   wrongStation: {
     title: 'This is a different station',
     message:
@@ -59,6 +59,7 @@ export const addStation = {
   },
   failure: {
     title: "Couldn't join network",
+    headerTitle: 'Setup stopped',
     changeNetwork: 'Choose another network',
     titles: {
       station_owned: 'This station belongs to another account',
@@ -99,7 +100,7 @@ export const addStation = {
     title: 'Wi-Fi changed',
     heading: '{{name}} is online',
     message:
-      'It now uses {{ssid}}. Its name, alerts and history are unchanged.',
+      'It now uses the Wi-Fi network {{ssid}}. Its name, alerts and history are unchanged.',
   },
   pending: {
     title: 'Finishing setup of {{name}}',

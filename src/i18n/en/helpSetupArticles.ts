@@ -54,7 +54,7 @@ export const helpSetupArticles = {
     summary: 'Join a network, or move to a new one',
     steps: [
       'To move a station to a new router, open Device Info and tap Change Wi-Fi network.',
-      "Join your phone to the station's own Wi-Fi.",
+      "Join the station's own Wi-Fi on your phone.",
       'Choose the new network and tap Join. The station keeps its name, alerts and history.',
     ],
     sections: [

@@ -1,7 +1,7 @@
 export const helpUsageArticles = {
   dashboard: {
     title: 'Reading the Dashboard',
-    summary: 'Charge, power, time left and temperature',
+    summary: 'Charge, power and time left',
     sections: [
       {
         heading: 'Charge and power',
@@ -71,7 +71,7 @@ export const helpUsageArticles = {
   },
   history: {
     title: 'Energy history',
-    summary: 'Energy in and out by day, week and month',
+    summary: 'By day, week and month',
     sections: [
       {
         heading: 'Which stations have it',

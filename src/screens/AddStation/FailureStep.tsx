@@ -53,7 +53,9 @@ export function FailureStep({
   );
   return (
     <Screen
-      header={<SetupHeader step={3} title={t('addStation.join.title')} />}
+      header={
+        <SetupHeader step={3} title={t('addStation.failure.headerTitle')} />
+      }
       footer={footer}
     >
       <EmptyState

@@ -11,6 +11,8 @@ import {
 import { joinAccessPoint } from '../../../test/support/startRuntime';
 import {
   enterText,
+  joinHomeNetwork,
+  joinSetupAccessPoint,
   selectOption,
   serveProfile,
 } from '../../../test/support/stationSetup';
@@ -57,6 +59,15 @@ test('hides the network details when the station goes offline', async () => {
   await advanceTime(61_000);
 
   expect(screen.queryByText('IP address')).toBeNull();
+});
+
+test('shows the date and time at which an offline station was last seen', async () => {
+  jest.setSystemTime(new Date(2026, 2, 8, 14, 5));
+  await openDeviceInfo();
+
+  await advanceTime(61_000);
+
+  expect(screen.getByText(/^Mar 8, 2026, 2:05\sPM$/)).toBeOnTheScreen();
 });
 
 test('shows the identity and no profile action when signed out', async () => {
@@ -115,10 +126,10 @@ test('changes the time zone to a search result', async () => {
   await pressButton(/^Time zone/);
 
   await enterText('City or country', 'mumbai');
-  await selectOption(/Asia\/Kolkata/);
+  await selectOption(/Kolkata/);
 
   expect(
-    await screen.findByRole('button', { name: 'Asia/Kolkata' }),
+    await screen.findByRole('button', { name: 'Asia / Kolkata' }),
   ).toBeOnTheScreen();
 });
 
@@ -166,4 +177,20 @@ test('refuses another station in a change of Wi-Fi network', async () => {
   expect(
     await screen.findByText('This is a different station'),
   ).toBeOnTheScreen();
+});
+
+test('changes the Wi-Fi network of a station that is connected directly', async () => {
+  await renderApp({
+    prepare({ server, station }) {
+      serveProfile(server, [createStation()]);
+      joinSetupAccessPoint(station);
+    },
+  });
+  await pressButton('Use Direct Connect');
+  await pressButton('Device Info');
+  await pressButton('Change Wi-Fi network');
+
+  await joinHomeNetwork();
+
+  expect(await screen.findByText('Cabin is online')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { useCurrentStation } from '../../hooks/useStations';
 import { useUser } from '../../hooks/useUser';
 import { StationHeader } from '../shared/StationHeader';
+import { StationStatusBanner } from '../shared/StationStatusBanner';
 import { AddToProfileRow, ManageSection } from './ManageSection';
 import { NetworkSection } from './NetworkSection';
 import { StationSection } from './StationSection';
@@ -19,6 +20,7 @@ export function DeviceInfoScreen(): ReactElement {
         <StationHeader title={t('deviceInfo.title')} articleId="deviceInfo" />
       }
     >
+      <StationStatusBanner />
       <StationSection />
       {profileStation && <NetworkSection station={profileStation} />}
       {profileStation && <ManageSection station={profileStation} />}

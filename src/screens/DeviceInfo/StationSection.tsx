@@ -8,22 +8,40 @@ import { ListGroup } from '../../components/ListGroup';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLiveState } from '../../hooks/useLiveState';
 import { useCurrentStation } from '../../hooks/useStations';
+import { useStationStatus } from '../../hooks/useStationStatus';
 import { useLastSeenText } from '../../hooks/useTelemetry';
 import { spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
+
+const LAST_SEEN_FORMAT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+};
 
 export function StationSection(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { isLargeText } = useLayout();
   const station = useCurrentStation();
-  const lastSeen = useLastSeenText(station.serial);
+  const isLive = useStationStatus(station.serial) === 'live';
+  const timeAgo = useLastSeenText(station.serial);
+  const staleReadingTime = useLiveState(({ readings }) =>
+    isLive ? undefined : readings[station.serial]?.receivedAt,
+  );
+  const lastSeen =
+    staleReadingTime === undefined
+      ? timeAgo
+      : formatter.formatDate(staleReadingTime, LAST_SEEN_FORMAT);
   return (
     <>
-      <HeroCard>
+      <HeroCard variant={isLive ? 'default' : 'muted'}>
         <View style={isLargeText ? styles.column : styles.row}>
-          <StationIllustration width={96} />
+          <StationIllustration width={96} isLit={isLive} />
           <View style={styles.texts}>
             <Text variant="reading">{station.name}</Text>
             <Text tone="secondary">
