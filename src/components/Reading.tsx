@@ -42,7 +42,7 @@ export function Reading({
   align = 'left',
 }: ReadingProps): ReactElement {
   const { colors } = useTheme();
-  const fontSizes = readingSizes[size];
+  const { valueFontSize, unitFontSize } = readingSizes[size];
   return (
     <View
       accessible
@@ -61,8 +61,8 @@ export function Reading({
         style={[
           styles.value,
           {
-            fontSize: fontSizes.value,
-            marginVertical: -fontSizes.value * LEADING_TRIM_RATIO,
+            fontSize: valueFontSize,
+            marginVertical: -valueFontSize * LEADING_TRIM_RATIO,
             color: colors.text[tone],
             textAlign: align,
           },
@@ -73,7 +73,7 @@ export function Reading({
           <NativeText
             style={[
               styles.unit,
-              { fontSize: fontSizes.unit, color: colors.text.secondary },
+              { fontSize: unitFontSize, color: colors.text.secondary },
             ]}
           >{` ${unit}`}</NativeText>
         ) : null}

@@ -34,8 +34,8 @@ export type TextVariant = keyof typeof typography;
 
 /** Font sizes of a reading. They have no line height, because value and unit share one line. */
 export const readingSizes = {
-  small: { value: 20, unit: 12 },
-  medium: { value: 24, unit: 14 },
-  large: { value: 32, unit: 14 },
-  hero: { value: 48, unit: 18 },
+  small: { valueFontSize: 20, unitFontSize: 12 },
+  medium: { valueFontSize: 24, unitFontSize: 14 },
+  large: { valueFontSize: 32, unitFontSize: 14 },
+  hero: { valueFontSize: 48, unitFontSize: 18 },
 } as const;
