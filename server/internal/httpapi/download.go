@@ -6,6 +6,7 @@ import (
 	"io"
 	"os"
 	"strings"
+	"time"
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/valyala/fasthttp"
@@ -14,6 +15,10 @@ import (
 	"wattkeep/server/internal/apierror"
 )
 
+// downloadTimeout replaces the server's write timeout, which covers a whole response and would cut
+// off a station on a slow link.
+const downloadTimeout = 30 * time.Minute
+
 // fileResponse streams an immutable file, whole or one range of it, and closes it.
 type fileResponse struct {
 	file *os.File
@@ -21,6 +26,9 @@ type fileResponse struct {
 
 func (r fileResponse) VisitDownloadFirmwareResponse(c *fiber.Ctx) error {
 	section, err := selectRange(c, r.file)
+	if err == nil {
+		err = c.Context().SetWriteDeadline(time.Now().Add(downloadTimeout))
+	}
 	if err != nil {
 		return errors.Join(err, r.file.Close())
 	}

@@ -3,7 +3,6 @@ package faults
 import (
 	"io"
 	"net"
-	"strings"
 	"testing"
 	"time"
 
@@ -84,9 +83,8 @@ func TestClientsThatNeverAuthenticateAreDropped(t *testing.T) {
 		for range clientCount {
 			unit := d.server.Provision(historyModel)
 			unit.Dial(d.server.Client)
-			conn, err := net.Dial("tcp", strings.TrimPrefix(d.server.URL, "http://"))
-			require.NoError(t, err)
-			sockets, silentConns = append(sockets, unit.Socket, d.server.DialPhone().Socket), append(silentConns, conn)
+			sockets = append(sockets, unit.Socket, d.server.DialPhone().Socket)
+			silentConns = append(silentConns, d.server.dialTCP())
 		}
 	})
 
@@ -94,11 +92,16 @@ func TestClientsThatNeverAuthenticateAreDropped(t *testing.T) {
 		assert.Equal(t, socket.CloseTimeout, opened.WaitForClose())
 	}
 	for _, conn := range silentConns {
-		require.NoError(t, conn.SetReadDeadline(time.Now().Add(waitTimeout)))
-		_, err := io.Copy(io.Discard, conn)
-		assert.NoError(t, err, "a connection without a request must be closed")
-		require.NoError(t, conn.Close())
+		requireClosedByServer(t, conn)
 	}
+}
+
+func requireClosedByServer(t *testing.T, conn net.Conn) {
+	t.Helper()
+	require.NoError(t, conn.SetReadDeadline(time.Now().Add(waitTimeout)))
+	_, err := io.Copy(io.Discard, conn)
+	require.NoError(t, err, "a connection without a request must be closed")
+	require.NoError(t, conn.Close())
 }
 
 func TestPhonesThatFloodAreDropped(t *testing.T) {

@@ -4,8 +4,10 @@ import (
 	"bufio"
 	"encoding/json"
 	"fmt"
+	"net"
 	"os"
 	"os/exec"
+	"strings"
 	"syscall"
 	"testing"
 
@@ -64,6 +66,14 @@ func (p *process) start() {
 			copyLine()
 		}
 	}()
+}
+
+// dialTCP opens a connection to the public listener and sends nothing.
+func (p *process) dialTCP() net.Conn {
+	p.t.Helper()
+	conn, err := net.Dial("tcp", strings.TrimPrefix(p.URL, "http://"))
+	require.NoError(p.t, err)
+	return conn
 }
 
 func (p *process) sendSignal(signal os.Signal) {
