@@ -105,6 +105,16 @@ func TestATimedOutJobIsDoneWhenTheStationReturnsUpdated(t *testing.T) {
 	assert.Nil(t, f.waitFor(api.FirmwareStateDone).Error)
 }
 
+func TestTheNotificationOfADoneJobNamesTheVersionThatTheStationRuns(t *testing.T) {
+	f := startFirmwareTest(t)
+	f.installUntil(api.FirmwareStateDownloading, 50)
+
+	f.reconnect("1.7.0")
+
+	f.waitFor(api.FirmwareStateDone)
+	assert.Equal(t, "Cabin now runs firmware 1.7.0.", f.owner.ListNotifications()[0].Body)
+}
+
 func TestAFailedDownloadEndsTheJobWithTheStationsCause(t *testing.T) {
 	f := startFirmwareTest(t)
 	started := f.installUntil(api.FirmwareStateDownloading, 80)

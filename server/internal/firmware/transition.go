@@ -69,7 +69,7 @@ func (j *Jobs) storeChange(ctx context.Context, previous, next job) (isStored bo
 			return nil, result.Error
 		}
 		var target station.Station
-		if err := tx.Select("owner_id", "name").Take(&target, "id = ?", next.StationID).Error; err != nil {
+		if err := tx.Select("owner_id", "name", "firmware_version").Take(&target, "id = ?", next.StationID).Error; err != nil {
 			return nil, err
 		}
 		return []push.Message{describeEnd(next, target)}, nil
@@ -82,7 +82,8 @@ func describeEnd(ended job, target station.Station) push.Message {
 	if ended.State == api.FirmwareStateDone {
 		message.Type = string(api.NotificationTypeFirmwareDone)
 		message.Title = "Firmware updated"
-		message.Body = fmt.Sprintf("%s now runs firmware %s.", target.Name, ended.Version)
+		// A direct update may have installed a newer version than the job's.
+		message.Body = fmt.Sprintf("%s now runs firmware %s.", target.Name, target.FirmwareVersion)
 	} else {
 		message.Type = string(api.NotificationTypeFirmwareFailed)
 		message.Title = "Firmware update didn't finish"
