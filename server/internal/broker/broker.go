@@ -24,7 +24,7 @@ type Responder func(payload []byte) []byte
 // A subject is a dot-separated list of tokens without spaces or wildcards.
 type Broker interface {
 	// Publish delivers payload to every subscriber of subject. Subscribers on this instance
-	// receive it before Publish returns.
+	// receive it before Publish returns. The caller must not modify payload afterwards.
 	Publish(subject string, payload []byte)
 	// Subscribe registers handler. A delivery in progress may still arrive after unsubscribe.
 	Subscribe(subject string, handler Handler) (unsubscribe func())

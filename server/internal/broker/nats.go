@@ -23,13 +23,14 @@ const (
 )
 
 // NATS is the Broker of several instances. Messages within one instance never pass through the
-// NATS server, so they are unaffected by its outage.
+// NATS server, and Publish never waits for it, so they are unaffected by its outage.
 type NATS struct {
 	local      *Local
 	connection *nats.Conn
 	logger     *slog.Logger
 	// inbox is shared by all subscriptions, which keeps the order of messages across subjects.
 	inbox      chan *nats.Msg
+	outbox     *natsOutbox
 	closed     chan struct{}
 	goroutines sync.WaitGroup
 
@@ -58,6 +59,7 @@ func ConnectNATS(url string, logger *slog.Logger) (*NATS, error) {
 		nats.ReconnectWait(reconnectWait),
 		nats.PingInterval(natsPingPeriod),
 		nats.FlusherTimeout(natsWriteWait),
+		nats.ReconnectOnFlusherError(),
 		// A command or a frame must not be delivered late, after the outage.
 		nats.ReconnectBufSize(disableBuffering),
 		nats.NoCallbacksAfterClientClose(),
@@ -68,23 +70,23 @@ func ConnectNATS(url string, logger *slog.Logger) (*NATS, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to NATS: %w", err)
 	}
-	n.connection = connection
+	n.connection, n.outbox = connection, newNATSOutbox(connection)
 	n.goroutines.Go(n.dispatchMessages)
+	n.goroutines.Go(func() { n.outbox.run(n.closed) })
 	return n, nil
 }
 
-// Close disconnects from NATS and waits for the responders that are running.
+// Close sends the queued messages, waits for the responders that are running and disconnects.
 func (n *NATS) Close() {
-	n.connection.Close()
 	close(n.closed)
 	n.goroutines.Wait()
+	n.connection.Close()
 }
 
 // Publish implements Broker.
 func (n *NATS) Publish(subject string, payload []byte) {
 	n.local.Publish(subject, payload)
-	// Publishing fails only while disconnected, and the reconnect triggers SubjectResync.
-	_ = n.connection.Publish(subjectPrefix+subject, payload)
+	n.outbox.add(subjectPrefix+subject, payload)
 }
 
 // Subscribe implements Broker.
@@ -162,7 +164,7 @@ func (n *NATS) dispatchMessages() {
 // answerRequest leaves the requester to its timeout when the responder or the connection is gone.
 func (n *NATS) answerRequest(subject string, request *nats.Msg) {
 	if answer, err := n.local.Request(context.Background(), subject, request.Data); err == nil {
-		_ = request.Respond(answer)
+		n.outbox.add(request.Reply, answer)
 	}
 }
 
