@@ -97,6 +97,8 @@ func TestInvalidUpdateNamesItsFieldAndChangesNothing(t *testing.T) {
 		{"Van", "", "timeZone"},
 		{"Van", "Local", "timeZone"},
 		{"Van", "../UTC", "timeZone"},
+		{"Van", "Europe/./Berlin", "timeZone"},
+		{"Van", "localtime", "timeZone"},
 	} {
 		response := owner.Call(http.MethodPatch, "/stations/"+station.ID, api.StationUpdate{Name: &test.name, TimeZone: &test.timeZone})
 		assert.Contains(t, *response.RequireError(http.StatusBadRequest, api.ErrorCodeValidationFailed).Fields, test.invalidField)

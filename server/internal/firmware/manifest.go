@@ -5,7 +5,6 @@ import (
 	"encoding/hex"
 	"fmt"
 	"io"
-	"strings"
 
 	"wattkeep/server/internal/api"
 	"wattkeep/server/internal/apierror"
@@ -32,7 +31,7 @@ type Manifest struct {
 // NewManifest hashes file and normalizes model and releaseVersion. Signing and publishing both use
 // it, so "wk-1500" with "v1.6" names the same release as "WK-1500" with "1.6.0".
 func NewManifest(model, releaseVersion string, file io.Reader) (Manifest, error) {
-	model, err := normalizeModel(model)
+	model, err := station.NormalizeModel(model)
 	if err != nil {
 		return Manifest{}, err
 	}
@@ -51,14 +50,6 @@ func NewManifest(model, releaseVersion string, file io.Reader) (Manifest, error)
 		return Manifest{}, apierror.New(api.ErrorCodePayloadTooLarge, "file must be at most %d MiB", MaxFileBytes>>20)
 	}
 	return Manifest{model, releaseVersion, hex.EncodeToString(hasher.Sum(nil)), sizeBytes}, nil
-}
-
-func normalizeModel(text string) (string, error) {
-	model, isSupported := station.LookupModel(strings.ToUpper(strings.TrimSpace(text)))
-	if !isSupported {
-		return "", apierror.Invalid("model", "must be a supported model code, such as WK-1500")
-	}
-	return model.Code, nil
 }
 
 // normalizeVersion refuses build metadata, which would allow two releases that compare as equal.

@@ -17,6 +17,7 @@ import (
 	"wattkeep/server/internal/api"
 	"wattkeep/server/internal/apierror"
 	"wattkeep/server/internal/config"
+	"wattkeep/server/internal/station"
 	"wattkeep/server/internal/version"
 )
 
@@ -127,7 +128,7 @@ func normalizeNotesURL(text string) (string, error) {
 
 // GetLatest returns the model's release with the highest version, or not_found.
 func (r *Releases) GetLatest(ctx context.Context, model string) (api.FirmwareRelease, error) {
-	model, err := normalizeModel(model)
+	model, err := station.NormalizeModel(model)
 	if err != nil {
 		return api.FirmwareRelease{}, apierror.New(api.ErrorCodeNotFound, "the model is not supported")
 	}

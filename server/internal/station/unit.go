@@ -8,7 +8,6 @@ import (
 	"encoding/hex"
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"gorm.io/gorm"
@@ -39,13 +38,13 @@ func (s *Service) Provision(ctx context.Context, request api.StationProvisioning
 	if err != nil {
 		return api.StationCredentials{}, err
 	}
-	model, isSupported := LookupModel(strings.ToUpper(strings.TrimSpace(request.Model)))
-	if !isSupported {
-		return api.StationCredentials{}, apierror.Invalid("model", "is not a supported model")
+	model, err := NormalizeModel(request.Model)
+	if err != nil {
+		return api.StationCredentials{}, err
 	}
 
 	secret := rand.Text()
-	unit := Unit{Serial: serial, Model: model.Code, SecretHash: hashSecret(secret), CreatedAt: s.clock.Now()}
+	unit := Unit{Serial: serial, Model: model, SecretHash: hashSecret(secret), CreatedAt: s.clock.Now()}
 	err = s.db.WithContext(ctx).Create(&unit).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return api.StationCredentials{}, apierror.New(api.ErrorCodeSerialExists, "serial %s is already provisioned", serial)
