@@ -36,7 +36,7 @@ func checkCondition(rule *Rule, frame *api.Telemetry, capacityWh int) condition 
 	case api.AlertTypeLowCharge:
 		return toCondition(frame.SocPct <= *rule.Threshold)
 	case api.AlertTypeTimeToEmpty:
-		minutes, isDischarging := telemetry.MinutesToCutoff(frame, capacityWh)
+		minutes, isDischarging := telemetry.EstimateMinutesToCutoff(frame, capacityWh)
 		return toCondition(isDischarging && minutes < *rule.Threshold)
 	case api.AlertTypeFull:
 		return toCondition(frame.SocPct >= frame.MaxChargePct)

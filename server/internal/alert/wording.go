@@ -51,7 +51,7 @@ func describeFrame(rule *Rule, frame *api.Telemetry, capacityWh int) wording {
 
 // describeTimeRemaining returns a sentence with a leading space, or "" when there is no useful estimate.
 func describeTimeRemaining(frame *api.Telemetry, capacityWh int) string {
-	minutes, isDischarging := telemetry.MinutesToCutoff(frame, capacityWh)
+	minutes, isDischarging := telemetry.EstimateMinutesToCutoff(frame, capacityWh)
 	switch {
 	case !isDischarging || minutes > maxDisplayedHours*60:
 		return ""
@@ -64,13 +64,13 @@ func describeTimeRemaining(frame *api.Telemetry, capacityWh int) string {
 	}
 }
 
-// describeOffline returns the text for a station that has sent no telemetry for silence.
-func describeOffline(silence time.Duration) wording {
-	duration := fmt.Sprintf("%d minutes", int(silence.Minutes()))
-	if silence >= 48*time.Hour {
-		duration = fmt.Sprintf("%d days", int(silence.Hours())/24)
-	} else if silence >= time.Hour {
-		duration = formatMinutes(int(silence.Minutes()))
+// describeOffline returns the text for a station that has sent no telemetry for offlineDuration.
+func describeOffline(offlineDuration time.Duration) wording {
+	duration := fmt.Sprintf("%d minutes", int(offlineDuration.Minutes()))
+	if offlineDuration >= 48*time.Hour {
+		duration = fmt.Sprintf("%d days", int(offlineDuration.Hours())/24)
+	} else if offlineDuration >= time.Hour {
+		duration = formatMinutes(int(offlineDuration.Minutes()))
 	}
 	return wording{"Station offline", "has not reported for " + duration + ". Check its power and its Wi-Fi."}
 }

@@ -88,7 +88,7 @@ func (r *IPRange) UnmarshalText(text []byte) error {
 
 // Load reads environment, in the form of os.Environ. Its error names each missing or invalid variable.
 func Load(environment []string) (Config, error) {
-	config, err := parse[Config](environment)
+	config, err := parseEnvironment[Config](environment)
 	if err != nil {
 		return Config{}, err
 	}
@@ -101,13 +101,13 @@ func Load(environment []string) (Config, error) {
 
 // LoadDatabase reads only the database settings from environment.
 func LoadDatabase(environment []string) (Database, error) {
-	database, err := parse[Database](environment)
+	database, err := parseEnvironment[Database](environment)
 	if err != nil {
 		return Database{}, err
 	}
 	return database, database.validate()
 }
 
-func parse[T any](environment []string) (T, error) {
+func parseEnvironment[T any](environment []string) (T, error) {
 	return env.ParseAsWithOptions[T](env.Options{Prefix: prefix, Environment: env.ToMap(environment)})
 }

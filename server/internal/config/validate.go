@@ -21,8 +21,8 @@ const (
 func (d Database) validate() error {
 	dsn, err := mysql.ParseDSN(d.DSN)
 	return errors.Join(
-		check(err == nil && dsn.DBName != "", "DATABASE_DSN", "must look like user:password@tcp(host:3306)/database"),
-		check(d.MaxConnections >= minDatabaseConnections,
+		checkSetting(err == nil && dsn.DBName != "", "DATABASE_DSN", "must look like user:password@tcp(host:3306)/database"),
+		checkSetting(d.MaxConnections >= minDatabaseConnections,
 			"DATABASE_MAX_CONNECTIONS", fmt.Sprintf("must be at least %d", minDatabaseConnections)),
 	)
 }
@@ -30,26 +30,26 @@ func (d Database) validate() error {
 func (s SMTP) validate() error {
 	_, fromErr := mail.ParseAddress(s.From)
 	return errors.Join(
-		check(isHostPort(s.Addr), "SMTP_ADDR", "must be host:port"),
-		check(slices.Contains([]string{"starttls", "tls", "none"}, s.TLS), "SMTP_TLS", "must be starttls, tls or none"),
-		check((s.Username == "") == (s.Password == ""), "SMTP_USERNAME", "and "+prefix+"SMTP_PASSWORD must be set together"),
-		check(fromErr == nil, "MAIL_FROM", "must be an email address"),
+		checkSetting(isHostPort(s.Addr), "SMTP_ADDR", "must be host:port"),
+		checkSetting(slices.Contains([]string{"starttls", "tls", "none"}, s.TLS), "SMTP_TLS", "must be starttls, tls or none"),
+		checkSetting((s.Username == "") == (s.Password == ""), "SMTP_USERNAME", "and "+prefix+"SMTP_PASSWORD must be set together"),
+		checkSetting(fromErr == nil, "MAIL_FROM", "must be an email address"),
 	)
 }
 
 func (c Config) validate() error {
 	return errors.Join(
-		check(isHostPort(c.HTTPAddr), "HTTP_ADDR", "must be host:port"),
-		check(isHostPort(c.AdminAddr), "ADMIN_ADDR", "must be host:port"),
-		check(isHTTPURL(c.PublicURL), "PUBLIC_URL", "must be an http or https URL"),
-		check(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET", fmt.Sprintf("must have at least %d bytes", minJWTSecretBytes)),
-		check(len(c.AdminToken) >= minAdminTokenBytes, "ADMIN_TOKEN", fmt.Sprintf("must have at least %d bytes", minAdminTokenBytes)),
-		check(matchesAll(c.CORSOrigins, isOrigin), "CORS_ORIGINS", "must list origins such as https://example.com"),
-		check(c.AuthRateLimit > 0, "AUTH_RATE_LIMIT", "must be positive"),
+		checkSetting(isHostPort(c.HTTPAddr), "HTTP_ADDR", "must be host:port"),
+		checkSetting(isHostPort(c.AdminAddr), "ADMIN_ADDR", "must be host:port"),
+		checkSetting(isHTTPURL(c.PublicURL), "PUBLIC_URL", "must be an http or https URL"),
+		checkSetting(len(c.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET", fmt.Sprintf("must have at least %d bytes", minJWTSecretBytes)),
+		checkSetting(len(c.AdminToken) >= minAdminTokenBytes, "ADMIN_TOKEN", fmt.Sprintf("must have at least %d bytes", minAdminTokenBytes)),
+		checkSetting(matchesAll(c.CORSOrigins, isOrigin), "CORS_ORIGINS", "must list origins such as https://example.com"),
+		checkSetting(c.AuthRateLimit > 0, "AUTH_RATE_LIMIT", "must be positive"),
 	)
 }
 
-func check(isValid bool, variable, requirement string) error {
+func checkSetting(isValid bool, variable, requirement string) error {
 	if isValid {
 		return nil
 	}

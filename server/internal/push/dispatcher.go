@@ -46,7 +46,7 @@ func NewDispatcher(db *gorm.DB, messageBroker broker.Broker, clock clockwork.Clo
 	}
 	messageBroker.Subscribe(wakeUpSubject, func(userID []byte) {
 		d.listeners.markDirty(string(userID))
-		d.wake()
+		d.requestDispatch()
 	})
 	return d
 }
@@ -56,17 +56,17 @@ func NewDispatcher(db *gorm.DB, messageBroker broker.Broker, clock clockwork.Clo
 func (d *Dispatcher) Attach(userID, deviceToken string, send SendFunc) (detach func()) {
 	attached := &listener{recipient: recipient{userID, deviceToken}, send: send}
 	d.listeners.add(attached)
-	d.wake()
+	d.requestDispatch()
 	return func() { d.listeners.remove(attached) }
 }
 
 // Acknowledge ends the delivery of notificationID to userID's device. An unknown id is ignored.
 func (d *Dispatcher) Acknowledge(userID, deviceToken, notificationID string) {
 	d.acknowledgements.add(acknowledgement{recipient{userID, deviceToken}, notificationID})
-	d.wake()
+	d.requestDispatch()
 }
 
-func (d *Dispatcher) wake() {
+func (d *Dispatcher) requestDispatch() {
 	select {
 	case d.wakeUp <- struct{}{}:
 	default:

@@ -23,8 +23,7 @@ type StationHooks struct {
 
 // Phone is an authenticated phone connection.
 type Phone struct {
-	UserID    string
-	SessionID string
+	UserID string
 	// DeviceToken is empty when the phone sent none.
 	DeviceToken string
 	// TrySend queues a message without blocking. It returns false when the queue is long or the

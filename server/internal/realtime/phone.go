@@ -105,9 +105,8 @@ func (p *phoneConnection) handleAuth(message api.AuthMessage) error {
 
 func (p *phoneConnection) openHooks(session auth.Session, deviceToken *string) {
 	phone := Phone{
-		UserID:    session.UserID,
-		SessionID: session.ID,
-		TrySend:   func(message any) bool { return p.socket.TrySend(encodeMessage(message)) },
+		UserID:  session.UserID,
+		TrySend: func(message any) bool { return p.socket.TrySend(encodeMessage(message)) },
 	}
 	if deviceToken != nil {
 		phone.DeviceToken = *deviceToken

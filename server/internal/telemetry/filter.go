@@ -45,7 +45,7 @@ func (f *Filter) Accept(report *api.TelemetryReport, stationID string, receivedA
 	previous := f.unconfirmed
 	f.unconfirmed = nil
 
-	frame, isValid := normalize(report, f.ratings)
+	frame, isValid := normalizeReport(report, f.ratings)
 	if !isValid {
 		return nil, ErrOutOfRange
 	}

@@ -23,14 +23,14 @@ func NewReport() api.TelemetryReport {
 	return api.TelemetryReport{SocPct: missing, WattsIn: missing, WattsOut: missing, WhRemaining: missing}
 }
 
-// normalize converts report to a frame without a station id or time. It returns false when a
+// normalizeReport converts report to a frame without a station id or time. It returns false when a
 // required value is missing or implausible.
-func normalize(report *api.TelemetryReport, ratings Ratings) (*api.Telemetry, bool) {
+func normalizeReport(report *api.TelemetryReport, ratings Ratings) (*api.Telemetry, bool) {
 	maxWatts := float64(ratingFactor * ratings.RatedOutputW)
-	socPct, isSocValid := clamp(report.SocPct, 100)
-	wattsIn, isInputValid := clamp(report.WattsIn, maxWatts)
-	wattsOut, isOutputValid := clamp(report.WattsOut, maxWatts)
-	whRemaining, isEnergyValid := clamp(report.WhRemaining, float64(ratingFactor*ratings.CapacityWh))
+	socPct, isSocValid := clampValue(report.SocPct, 100)
+	wattsIn, isInputValid := clampValue(report.WattsIn, maxWatts)
+	wattsOut, isOutputValid := clampValue(report.WattsOut, maxWatts)
+	whRemaining, isEnergyValid := clampValue(report.WhRemaining, float64(ratingFactor*ratings.CapacityWh))
 	if !isSocValid || !isInputValid || !isOutputValid || !isEnergyValid {
 		return nil, false
 	}
@@ -53,9 +53,9 @@ func normalize(report *api.TelemetryReport, ratings Ratings) (*api.Telemetry, bo
 	}, true
 }
 
-// clamp limits value to the range from 0 to maximum. It returns false for NaN and for a value
+// clampValue limits value to the range from 0 to maximum. It returns false for NaN and for a value
 // further out than rangeTolerance.
-func clamp(value, maximum float64) (float64, bool) {
+func clampValue(value, maximum float64) (float64, bool) {
 	return min(max(value, 0), maximum), value >= -rangeTolerance && value <= maximum+rangeTolerance
 }
 
@@ -86,7 +86,7 @@ func normalizePorts(reported []api.PortState, maxWatts float64) ([]api.PortState
 		if !port.Key.Valid() {
 			continue
 		}
-		watts, isValid := clamp(port.Watts, maxWatts)
+		watts, isValid := clampValue(port.Watts, maxWatts)
 		if !isValid {
 			return nil, false
 		}

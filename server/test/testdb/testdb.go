@@ -50,12 +50,12 @@ func CreateDSN(t testing.TB) string {
 	serverDSN := config.FormatDSN()
 
 	config.DBName = "wattkeep_test_" + strings.ToLower(rand.Text())
-	execute(t, serverDSN, "CREATE DATABASE "+config.DBName)
-	t.Cleanup(func() { execute(t, serverDSN, "DROP DATABASE "+config.DBName) })
+	executeStatement(t, serverDSN, "CREATE DATABASE "+config.DBName)
+	t.Cleanup(func() { executeStatement(t, serverDSN, "DROP DATABASE "+config.DBName) })
 	return config.FormatDSN()
 }
 
-func execute(t testing.TB, dsn, statement string) {
+func executeStatement(t testing.TB, dsn, statement string) {
 	t.Helper()
 	db, err := database.Open(dsn, 1)
 	require.NoError(t, err, "the tests need MySQL: start it at 127.0.0.1:3306 or set %s", dsnVariable)
