@@ -4,10 +4,8 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/go-sql-driver/mysql"
 	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"wattkeep/server/internal/api"
 	"wattkeep/server/internal/socket"
@@ -17,11 +15,7 @@ import (
 func startBehindDatabaseProxy(t *testing.T) (*harness.Server, *harness.Proxy) {
 	t.Helper()
 	environment := harness.NewEnvironment(t)
-	dsn, err := mysql.ParseDSN(environment.Variables["DATABASE_DSN"])
-	require.NoError(t, err)
-	proxy := harness.StartProxy(t, dsn.Addr)
-	dsn.Addr = proxy.GetAddress()
-	environment.Variables["DATABASE_DSN"] = dsn.FormatDSN()
+	proxy := environment.ProxyDatabase(t)
 	return harness.StartInstance(t, environment, clockwork.NewFakeClockAt(harness.StartTime)), proxy
 }
 

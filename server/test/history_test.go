@@ -74,12 +74,8 @@ func TestHistoryIsEmptyForANewStation(t *testing.T) {
 func TestHistoryCountsFramesWithAWrongClockTowardToday(t *testing.T) {
 	h := startHistoryTest(t)
 	h.station.Report.WattsOut = 600
-	for _, year := range []int{2036, 1970, 2036} {
-		h.station.Send(map[string]any{"type": "telemetry", "telemetry": struct {
-			api.TelemetryReport
-			TS time.Time `json:"ts"`
-		}{h.station.Report, time.Date(year, time.January, 1, 0, 0, 0, 0, time.UTC)}})
-		h.station.Sync()
+	for _, timestamp := range []string{"2036-01-01T00:00:00Z", "1970-01-01T00:00:00Z", "2036-01-01T00:00:00Z"} {
+		sendReportWith(t, h.station, map[string]any{"ts": timestamp})
 		h.server.Clock.Advance(time.Minute)
 	}
 

@@ -134,7 +134,7 @@ func TestDeletingTheAccountDeletesAllItsData(t *testing.T) {
 
 	tables, err := server.DB.Migrator().GetTables()
 	require.NoError(t, err)
-	tablesWithoutUserData := []string{"schema_migrations", "job_runs", "rate_counters", "units", "energy_flushes"}
+	tablesWithoutUserData := []string{"schema_migrations", "job_runs", "rate_counters", "units", "energy_flushes", "service_uptime"}
 	for _, table := range tables {
 		if server.CountRows(t, table) > 0 {
 			assert.Contains(t, tablesWithoutUserData, table)

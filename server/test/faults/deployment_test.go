@@ -5,7 +5,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/go-sql-driver/mysql"
 	"github.com/stretchr/testify/require"
 
 	"wattkeep/server/internal/api"
@@ -43,17 +42,6 @@ func runForEachOutage(t *testing.T, test func(t *testing.T, outage harness.Proxy
 			test(t, outage)
 		})
 	}
-}
-
-// proxyDatabase affects the instances that start afterwards, and not environment.DB.
-func proxyDatabase(t *testing.T, environment *harness.Environment) *harness.Proxy {
-	config, err := mysql.ParseDSN(environment.Variables["DATABASE_DSN"])
-	require.NoError(t, err)
-	require.Equal(t, "tcp", config.Net, "the fault tests need a TCP address of MySQL")
-	proxy := harness.StartProxy(t, config.Addr)
-	config.Addr = proxy.GetAddress()
-	environment.Variables["DATABASE_DSN"] = config.FormatDSN()
-	return proxy
 }
 
 // proxyServer returns a client whose connections to the server pass through the returned proxy.

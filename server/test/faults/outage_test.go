@@ -17,7 +17,7 @@ import (
 func TestMySQLOutageKeepsPhonesLiveAndWritesCatchUp(t *testing.T) {
 	runForEachOutage(t, func(t *testing.T, outage harness.ProxyState) {
 		environment := harness.NewEnvironment(t)
-		database := proxyDatabase(t, environment)
+		database := environment.ProxyDatabase(t)
 		d := startDeployment(t, environment)
 		load := d.startStream()
 		loadPhone := d.owner.ConnectPhone(load.station.ID)

@@ -126,7 +126,7 @@ func TestSIGKILLBeforeTheEmailIsDueStillSendsIt(t *testing.T) {
 func TestSIGKILLBeforeStoringFiresAgainWhenTheStationReconnects(t *testing.T) {
 	t.Parallel()
 	environment := harness.NewEnvironment(t)
-	database := proxyDatabase(t, environment)
+	database := environment.ProxyDatabase(t)
 	d := startDeployment(t, environment)
 	deviceToken := d.owner.RegisterDevice(api.DevicePlatformAndroid)
 	database.SetState(harness.ProxyResetting)

@@ -10,6 +10,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/go-sql-driver/mysql"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
@@ -67,6 +68,18 @@ func (e *Environment) ListVariables() []string {
 		variables = append(variables, "WATTKEEP_"+name+"="+value)
 	}
 	return variables
+}
+
+// ProxyDatabase puts a Proxy between MySQL and the instances that start afterwards. DB stays direct.
+func (e *Environment) ProxyDatabase(t testing.TB) *Proxy {
+	t.Helper()
+	config, err := mysql.ParseDSN(e.Variables["DATABASE_DSN"])
+	require.NoError(t, err)
+	require.Equal(t, "tcp", config.Net, "an outage test needs a TCP address of MySQL")
+	proxy := StartProxy(t, config.Addr)
+	config.Addr = proxy.GetAddress()
+	e.Variables["DATABASE_DSN"] = config.FormatDSN()
+	return proxy
 }
 
 // CountRows returns the number of rows in table.
