@@ -113,6 +113,45 @@ test('returns to remote when a signed-in phone loses the access point', async ()
   expect(getConnection()).toBe('remote live');
 });
 
+test('stays remote through a server reconnect once the server has taken over', async () => {
+  const { server, station, getConnection } = await startDirectMode({
+    isSignedIn: true,
+  });
+  station.setReachable(false);
+  await jest.advanceTimersByTimeAsync(RETRY_WINDOW_MS);
+
+  server.closeSockets();
+
+  expect(getConnection()).toBe('remote connecting');
+});
+
+test('is live at once when a signed-in phone returns to the foreground', async () => {
+  const { services, getConnection } = await startDirectMode({
+    isSignedIn: true,
+  });
+  services.setForeground(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  services.setForeground(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getConnection()).toBe('direct live');
+});
+
+test('binds again for the socket when a server call released the binding during the probe', async () => {
+  const { runtime, services, station } = await startRuntime();
+  joinAccessPoint(station);
+  station.setHandler('GET /identity', async () => {
+    await runtime.wifiBinding.prepareServerCall();
+    return { body: createStation() };
+  });
+
+  runtime.connections.direct.start();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(services.network.isBoundToWifi).toBe(true);
+});
+
 test('resumes the server connection in the background, for alerts', async () => {
   const { services, server } = await startDirectMode({ isSignedIn: true });
   expect(server.getOpenSockets()).toHaveLength(0);

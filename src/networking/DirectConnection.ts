@@ -7,6 +7,7 @@ import {
   type TelemetryFilter,
 } from '../domain/telemetryFilter';
 import type { AppLifecycle, Unsubscribe } from '../native/NativeServices';
+import { selectStationStatus } from '../store/liveSelectors';
 import type { LiveStore } from '../store/liveStore';
 import type { CommandTracker } from './CommandTracker';
 import type { PhoneMessage, ServerToPhoneMessage } from './generated/server';
@@ -16,7 +17,7 @@ import { StationChannel } from './StationChannel';
 import { probeStation } from './stationClient';
 import type { StationConnection } from './StationConnection';
 import { getSocketUrl, type Transport } from './Transport';
-import type { WifiBinding } from './WifiBinding';
+import { BindingReleasedError, type WifiBinding } from './WifiBinding';
 
 /** Short, because NetInfo does not report an access point that is not the default network. */
 const MAX_BACKOFF_MS = 4_000;
@@ -95,9 +96,9 @@ export class DirectConnection implements StationConnection {
 
   /** Rejects when no supported station answers. An unsupported one is still stored, for the refusal. */
   private async findStation(): Promise<PhoneMessage[]> {
-    const { stationClient, wifiBinding } = this.options;
+    const { wifiBinding } = this.options;
     const probeId = ++this.probeId;
-    const identity = await probeStation(stationClient).catch(() => null);
+    const identity = await this.probeIdentity(probeId);
     if (probeId !== this.probeId) {
       throw new Error(`Probe ${probeId} is obsolete`);
     }
@@ -112,15 +113,34 @@ export class DirectConnection implements StationConnection {
     this.channel.setStations([
       { id: identity.serial, serial: identity.serial },
     ]);
+    // A server call may have released the binding during the probe, and the socket needs it too.
+    await wifiBinding.bind();
     return [];
   }
 
-  /** A supported station stays stored while its access point is lost, so that its screens stay open. */
+  /** A return to the app or a network change also starts server calls, which release the probe's binding. */
+  private async probeIdentity(
+    probeId: number,
+  ): Promise<StationIdentity | null> {
+    try {
+      return await probeStation(this.options.stationClient);
+    } catch (error) {
+      return error instanceof BindingReleasedError && probeId === this.probeId
+        ? this.probeIdentity(probeId)
+        : null;
+    }
+  }
+
+  /** A supported station stays stored while its access point is lost, so that its screens stay open, until it is live remotely. */
   private storeIdentity(identity: StationIdentity | null): void {
-    this.options.liveStore.setState(({ directIdentity: previous }) => ({
-      directIdentity:
-        identity ?? (previous && findModel(previous.model) ? previous : null),
-    }));
+    this.options.liveStore.setState(state => {
+      const previous = state.directIdentity;
+      const keepsPrevious =
+        previous &&
+        findModel(previous.model) &&
+        selectStationStatus(state, previous.serial) !== 'live';
+      return { directIdentity: identity ?? (keepsPrevious ? previous : null) };
+    });
   }
 
   private handleMessage(message: ServerToPhoneMessage): void {

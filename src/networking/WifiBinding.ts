@@ -4,6 +4,13 @@ import type { LiveStore } from '../store/liveStore';
 
 const BIND_TIMEOUT_MS = 5_000;
 
+/** `release` ended the binding before the platform granted it, which says nothing about the network. */
+export class BindingReleasedError extends ApiError {
+  constructor() {
+    super('network_unreachable');
+  }
+}
+
 /**
  * The only owner of Android's process-wide Wi-Fi binding. Station calls need the binding,
  * server calls fail under it, and the platform neither times it out nor releases it.
@@ -88,7 +95,7 @@ export class WifiBinding {
         if (this.binding) {
           resolve();
         } else {
-          failBinding();
+          reject(new BindingReleasedError());
         }
       }, failBinding);
     });
