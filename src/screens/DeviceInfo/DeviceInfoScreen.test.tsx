@@ -86,6 +86,14 @@ test('hides the network details and disables server actions in direct mode', asy
   expect(screen.getByRole('button', { name: 'Rename' })).toBeDisabled();
 });
 
+test('leaves direct mode from the banner that asks for it', async () => {
+  await openDeviceInfoDirectly(true);
+
+  await pressButton('Leave Direct Connect');
+
+  expect(screen.getByRole('button', { name: 'Rename' })).toBeEnabled();
+});
+
 test('renames the station', async () => {
   await openDeviceInfo();
   await pressButton('Rename');

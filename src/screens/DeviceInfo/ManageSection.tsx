@@ -13,7 +13,10 @@ import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Sheet } from '../../components/Sheet';
 import { formatTimeZone } from '../../domain/timeZones';
-import { useServerProblem } from '../../hooks/useServerProblem';
+import {
+  useLeaveDirectMode,
+  useServerProblem,
+} from '../../hooks/useServerProblem';
 import type { Station } from '../../networking/generated/server';
 import { RemoveDialog } from './RemoveDialog';
 import { RenameForm } from './RenameForm';
@@ -23,6 +26,7 @@ export function ManageSection({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDirectMode = useServerProblem() === 'directMode';
+  const leaveDirectMode = useLeaveDirectMode();
   const [openSheet, setOpenSheet] = useState<
     'rename' | 'timeZone' | 'remove' | null
   >(null);
@@ -35,6 +39,12 @@ export function ManageSection({ station }: { station: Station }): ReactElement {
         <Banner
           title={t('deviceInfo.directMode.title')}
           message={t('deviceInfo.directMode.message')}
+          actions={[
+            {
+              label: t('components.connection.leaveDirect'),
+              onPress: leaveDirectMode,
+            },
+          ]}
         />
       )}
       <ListGroup>
