@@ -4,6 +4,7 @@ export const common = {
   done: 'Done',
   useDirectConnect: 'Use Direct Connect',
   openSettings: 'Open settings',
+  openWifiSettings: 'Open Wi-Fi settings',
   linkFailed: "Couldn't open that link.",
   discardTitle: 'Discard your changes?',
   discard: 'Discard',

@@ -43,7 +43,6 @@ export const components = {
     directLostTitle: "Lost the station's Wi-Fi",
     directLostMessage:
       'Nothing here is live. Move closer, or join its Wi-Fi again.',
-    openWifiSettings: 'Open Wi-Fi settings',
   },
   warnings: {
     lowCharge: 'Battery low',

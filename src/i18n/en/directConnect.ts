@@ -17,7 +17,6 @@ export const directConnect = {
       message:
         "Check that you're on the station's own Wi-Fi, not your router's. If you are, move closer and rejoin it.",
     },
-    openWifiSettings: 'Open Wi-Fi settings',
   },
   localNetwork: {
     title: 'Allow local network access',

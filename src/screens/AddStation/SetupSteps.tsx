@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useWifiScan } from '../../hooks/useStationDetection';
 import { useStation } from '../../hooks/useStations';
 import { type SetupTarget, useStationSetup } from '../../hooks/useStationSetup';
+import { useBackInterceptor } from '../shared/useBackInterceptor';
 import { FailureStep } from './FailureStep';
 import { JoinStep } from './JoinStep';
 import { NameStep } from './NameStep';
 import { NetworkChangedStep } from './NetworkChangedStep';
-import { useStepBack } from './useStepBack';
 import type { WifiForm } from './useWifiForm';
 import { WifiStep } from './WifiStep';
 
@@ -34,7 +34,7 @@ export function SetupSteps({
   // A claim finishes by itself, so Back leaves the flow from there on.
   const isJoinOver =
     state.status === 'claiming' || state.status === 'succeeded';
-  useStepBack(isJoinOver ? null : stepBack);
+  useBackInterceptor(!isJoinOver, stepBack);
 
   switch (state.status) {
     case 'idle':

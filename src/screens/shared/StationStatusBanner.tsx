@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { showToast } from '../../components/showToast';
 import { useLeaveDirectMode } from '../../hooks/useServerProblem';
 import { useCurrentStation } from '../../hooks/useStations';
 import {
@@ -13,9 +12,9 @@ import {
   useStationStatus,
 } from '../../hooks/useStationStatus';
 import { useLastSeenText } from '../../hooks/useTelemetry';
-import { useNativeServices } from '../../native/NativeServicesContext';
 import { ConnectionBanner } from './ConnectionBanner';
 import { formatLastSeen } from './connectionModel';
+import { useWifiSettingsAction } from './useWifiSettingsAction';
 
 /** Says why the current station's values are not live and its controls are disabled. */
 export function StationStatusBanner(): ReactElement | null {
@@ -75,14 +74,8 @@ function OfflineBanner({ serial }: { serial: string }): ReactElement {
 
 function AccessPointLostBanner(): ReactElement {
   const { t } = useTranslation();
-  const { systemSettings } = useNativeServices();
+  const openWifiSettings = useWifiSettingsAction();
   const leaveDirectMode = useLeaveDirectMode();
-
-  function openWifiSettings(): void {
-    systemSettings
-      .openWifiSettings()
-      .catch(() => showToast(t('common.linkFailed'), 'error'));
-  }
 
   return (
     <Banner
@@ -91,10 +84,7 @@ function AccessPointLostBanner(): ReactElement {
       title={t('components.connection.directLostTitle')}
       message={t('components.connection.directLostMessage')}
       actions={[
-        {
-          label: t('components.connection.openWifiSettings'),
-          onPress: openWifiSettings,
-        },
+        openWifiSettings,
         {
           label: t('components.connection.leaveDirect'),
           onPress: leaveDirectMode,
