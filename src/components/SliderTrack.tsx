@@ -1,17 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useEasedValue } from '../theme/motion';
 import { useTheme } from '../theme/ThemeContext';
 import { durationsMs, radius, sizes } from '../theme/tokens';
+import { useSeekGesture } from './useSeekGesture';
 
 const THUMB_SIZE = 26;
 const RAIL_HEIGHT = 6;
@@ -34,19 +30,7 @@ export function SliderTrack({
   const [travel, setTravel] = useState(0);
   const position = useEasedValue(fraction, durationsMs.fast);
 
-  function seekToTouch({ x }: { x: number }): void {
-    onSeek((x - THUMB_SIZE / 2) / travel);
-  }
-
-  // The offsets leave a vertical drag to the enclosing scroll view.
-  const pan = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-4, 4],
-    failOffsetY: [-12, 12],
-    onUpdate: seekToTouch,
-  });
-  const tap = useTapGesture({ runOnJS: true, onActivate: seekToTouch });
-  const gesture = useCompetingGestures(pan, tap);
+  const gesture = useSeekGesture(x => onSeek((x - THUMB_SIZE / 2) / travel));
 
   const fillStyle = useAnimatedStyle(() => ({
     width: position.get() * travel + THUMB_SIZE / 2,

@@ -1,14 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '../../components/Text';
+import { useSeekGesture } from '../../components/useSeekGesture';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme/tokens';
 import { TimeLabels, ValueLabels } from './ChartAxes';
@@ -44,23 +40,9 @@ export function EnergyChart({
     }
   }
 
-  function selectTouchedBar({ x }: { x: number }): void {
-    selectIndex(Math.floor((x / plotWidth) * bars.length));
-  }
-
-  // The offsets leave a vertical drag to the enclosing scroll view.
-  const pan = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-8, 8],
-    failOffsetY: [-12, 12],
-    onUpdate: selectTouchedBar,
-  });
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: 8,
-    onActivate: selectTouchedBar,
-  });
-  const gesture = useCompetingGestures(pan, tap);
+  const gesture = useSeekGesture(x =>
+    selectIndex(Math.floor((x / plotWidth) * bars.length)),
+  );
 
   return (
     <View
