@@ -9,7 +9,6 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 48, lineHeight: 58 },
   headline: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 42 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
   reading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 28 },

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { Reading } from '../../components/Reading';
 import { Text } from '../../components/Text';
+import { formatTimeZone } from '../../domain/timeZones';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNativeServices } from '../../native/NativeServicesContext';
 import type { History } from '../../networking/generated/server';
@@ -67,7 +68,7 @@ export function PeriodFigures({ history }: { history: History }): ReactElement {
       {history.timeZone !== device.getTimeZone() && (
         <Text variant="caption" tone="secondary" align="center">
           {t('history.timeZone', {
-            timeZone: history.timeZone.replaceAll('_', ' '),
+            timeZone: formatTimeZone(history.timeZone),
           })}
         </Text>
       )}

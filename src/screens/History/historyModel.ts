@@ -6,7 +6,7 @@ import type {
   History,
   HistorySlot,
 } from '../../networking/generated/server';
-import { formatWallClock } from './historyPeriod';
+import { formatLocalDate } from './historyPeriod';
 
 export const WH_PER_KWH = 1000;
 const HOUR_MS = 60 * 60_000;
@@ -77,12 +77,12 @@ function createDayLabels(
   formatter: Formatter,
 ): BarLabels {
   return {
-    label: formatWallClock(
+    label: formatLocalDate(
       formatter,
       { weekday: 'short', day: 'numeric', month: 'short' },
       localDate,
     ),
-    axisLabel: formatWallClock(
+    axisLabel: formatLocalDate(
       formatter,
       period === 'week' ? { weekday: 'short' } : { day: 'numeric' },
       localDate,

@@ -9,14 +9,13 @@ import type {
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-/** Formats the station's wall-clock date and time as they are, whatever the phone's time zone. */
-export function formatWallClock(
+/** Formats the station's local date as it is, whatever the phone's time zone. */
+export function formatLocalDate(
   formatter: Formatter,
   options: Intl.DateTimeFormatOptions,
   localDate: string,
-  localTime = '00:00',
 ): string {
-  return formatter.formatDate(`${localDate}T${localTime}:00Z`, {
+  return formatter.formatDate(`${localDate}T00:00:00Z`, {
     ...options,
     timeZone: 'UTC',
   });
@@ -47,7 +46,7 @@ export function formatPeriod(
     date: string,
     options: Intl.DateTimeFormatOptions = {},
   ): string =>
-    formatWallClock(
+    formatLocalDate(
       formatter,
       {
         day: 'numeric',
@@ -59,7 +58,7 @@ export function formatPeriod(
     );
 
   if (period === 'month') {
-    return formatWallClock(
+    return formatLocalDate(
       formatter,
       { month: 'long', year: 'numeric' },
       startDate,
