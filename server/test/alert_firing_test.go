@@ -174,10 +174,7 @@ func TestStationThatReconnectsAfterServerDowntimeSendsNoOfflineAlert(t *testing.
 	f.owner.EnableAlertRule(f.station.ID, api.AlertTypeOffline, nil)
 	f.station.SendReport()
 	f.server.RunJob("alert-offline")
-	f.server.Stop()
-	f.server.Clock.Advance(10 * time.Minute)
-
-	f.server.Restart()
+	f.server.RestartAfter(10 * time.Minute)
 	f.server.RunJob("alert-offline")
 	f.station.Connect(f.server.Client)
 

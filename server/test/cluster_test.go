@@ -100,6 +100,20 @@ func TestRuleChangedOnOneInstanceFiresOnTheOtherAndNotifiesAcross(t *testing.T) 
 	assert.Equal(t, api.NotificationTypeLowCharge, device.ReceiveNotification().Type)
 }
 
+func TestFirmwareJobAndItsProgressCrossInstances(t *testing.T) {
+	t.Parallel()
+	c := startCluster(t)
+	c.first.PublishFirmware("WK-1000", newFirmware, []byte(firmwareImage))
+
+	c.secondUser.StartFirmwareJob(c.station.ID, newFirmware).RequireStatus(http.StatusCreated)
+	jobID := harness.Receive[api.InstallFirmwareMessage](c.station.Socket, "installFirmware").JobID
+	c.station.ReportFirmware(api.FirmwareProgress{ID: jobID, State: api.FirmwareStateInstalling})
+
+	for _, phone := range []*harness.Phone{c.firstPhone, c.secondPhone} {
+		assert.Equal(t, jobID, phone.ReceiveFirmwareJob(api.FirmwareStateInstalling).ID)
+	}
+}
+
 func TestSignOutClosesTheSocketOnAnotherInstance(t *testing.T) {
 	t.Parallel()
 	c := startCluster(t)

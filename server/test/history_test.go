@@ -95,8 +95,7 @@ func TestHistoryIgnoresAnImpossibleSpike(t *testing.T) {
 func TestHistoryLosesNothingAcrossARestart(t *testing.T) {
 	h := startHistoryTest(t)
 	h.reportOutputs(600, 600)
-	h.server.Restart()
-	h.server.Clock.Advance(time.Minute)
+	h.server.RestartAfter(time.Minute)
 	h.station.Connect(h.server.Client)
 	h.reportOutputs(600, 600)
 
@@ -120,8 +119,7 @@ func TestHistoryLosesNothingWhenTheStationMovesToAnotherInstance(t *testing.T) {
 func TestHistoryFollowsAChangeOfTheStationsTimeZone(t *testing.T) {
 	h := startHistoryTest(t)
 	h.reportOutputs(600, 600)
-	h.server.Restart()
-	h.server.Clock.Advance(48 * time.Hour)
+	h.server.RestartAfter(48 * time.Hour)
 	h.server.RunJob("energy-rollup")
 
 	h.owner.Call(http.MethodPatch, "/stations/"+h.station.ID, map[string]string{"timeZone": "Pacific/Kiritimati"}).

@@ -155,7 +155,7 @@ func TestPruneJobDeletesNotificationsAfter90Days(t *testing.T) {
 	server, owner, station := startWithStation(t)
 	station.ReportCharge(19)
 	waitForNotificationCount(t, owner, 1)
-	server.Clock.Advance(91 * 24 * time.Hour)
+	server.RestartAfter(91 * 24 * time.Hour)
 	server.RunJob("notification-prune")
 	assert.Empty(t, owner.ListNotifications())
 }

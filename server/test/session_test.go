@@ -21,7 +21,7 @@ func TestTokenExpiresAfter180Days(t *testing.T) {
 	server := harness.Start(t)
 	user := server.SignIn(ownerEmail)
 
-	server.Clock.Advance(sessionLifetime - time.Second)
+	server.RestartAfter(sessionLifetime - time.Second)
 	user.Call(http.MethodGet, "/me", nil).RequireStatus(http.StatusOK)
 
 	server.Clock.Advance(time.Second)
@@ -34,9 +34,9 @@ func TestRefreshedSessionOutlivesItsFirstTokenAndTheCleanup(t *testing.T) {
 	refreshed := server.SignIn(ownerEmail)
 	server.SignIn(guestEmail)
 
-	server.Clock.Advance(sessionLifetime / 2)
+	server.RestartAfter(sessionLifetime / 2)
 	refreshed.Token = harness.Decode[api.SessionToken](refreshed.Call(http.MethodPost, "/auth/refresh", nil), http.StatusOK).Token
-	server.Clock.Advance(sessionLifetime / 2)
+	server.RestartAfter(sessionLifetime / 2)
 	server.RunJob("auth-cleanup")
 
 	refreshed.Call(http.MethodGet, "/me", nil).RequireStatus(http.StatusOK)

@@ -67,7 +67,7 @@ func TestOneIPAddressGets20FailuresADayAndLocksNoOtherOut(t *testing.T) {
 	}
 	verifyFrom(server, "192.0.2.2", code).RequireStatus(http.StatusOK)
 
-	server.Clock.Advance(24 * time.Hour)
+	server.RestartAfter(24 * time.Hour)
 	verifyFrom(server, "192.0.2.1", server.RequestCode(ownerEmail)).RequireStatus(http.StatusOK)
 }
 

@@ -79,6 +79,15 @@ func (s *Server) Restart() {
 	}
 }
 
+// RestartAfter is Restart with downtime on the fake clock. It is also the fast way to skip days,
+// because advancing the clock of a running instance steps through every tick of its tickers.
+func (s *Server) RestartAfter(downtime time.Duration) {
+	s.t.Helper()
+	s.Stop()
+	s.Clock.Advance(downtime)
+	s.Restart()
+}
+
 // RunJob runs the scheduled job with name and waits for it. Jobs are scheduled by the system
 // clock, so advancing the fake clock starts none.
 func (s *Server) RunJob(name string) {
