@@ -9,7 +9,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => {
       connections.direct.stop();
-      return signOut(serverClient);
+      return session.expectEnd(signOut(serverClient));
     },
     onSettled: () => session.end(),
   });
@@ -18,7 +18,7 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { serverClient, session } = useRuntime();
   return useMutation({
-    mutationFn: () => deleteCurrentUser(serverClient),
+    mutationFn: () => session.expectEnd(deleteCurrentUser(serverClient)),
     onSuccess: () => session.end(),
   });
 }

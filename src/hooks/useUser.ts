@@ -7,3 +7,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 export function useUser(): User | null {
   return useStore(useRuntime().session.store, state => state.user);
 }
+
+export function useWasSessionRevoked(): boolean {
+  return useStore(useRuntime().session.store, state => state.wasRevoked);
+}

@@ -197,3 +197,11 @@ test('stays live after a telemetry message with no frame', async () => {
 
   expect(getConnection()).toBe('direct live');
 });
+
+test('ignores a firmware message without a job', async () => {
+  const { runtime, station } = await startDirectMode();
+
+  station.sendMessage({ type: 'firmware' });
+
+  expect(runtime.liveStore.getState().firmwareJobs).toEqual({});
+});

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { StationCommand } from '../domain/commands';
+import { isWellFormedJob } from '../domain/firmwareJob';
 import { findModel } from '../domain/models';
 import {
   createTelemetryFilter,
@@ -144,6 +145,9 @@ export class DirectConnection implements StationConnection {
   }
 
   private handleMessage(message: ServerToPhoneMessage): void {
+    if (message.type === 'firmware' && !isWellFormedJob(message.job)) {
+      return;
+    }
     if (message.type !== 'telemetry') {
       this.channel.handleMessage(message);
       return;

@@ -12,6 +12,7 @@ const TOKEN_REFRESH_AGE_MS = 7 * 24 * 60 * 60_000;
 export class Session {
   /** Android cannot read secure storage while the phone is locked, so the token stays in memory. */
   private token: string | null = null;
+  private isEndExpected = false;
 
   constructor(
     readonly store: SessionStore,
@@ -30,8 +31,10 @@ export class Session {
   /** Rejects when secure storage is unreadable, which does not end the session. */
   async getToken(): Promise<string> {
     this.token ??= await this.secureStorage.getItem(TOKEN_KEY);
+    if (!this.token && this.isActive()) {
+      this.end({ wasRevoked: true });
+    }
     if (!this.token || !this.isActive()) {
-      this.end();
       throw new ApiError('unauthenticated');
     }
     return this.token;
@@ -51,7 +54,7 @@ export class Session {
 
   async start({ token, user }: SignInResult): Promise<void> {
     await this.saveToken(token);
-    this.store.setState({ user });
+    this.store.setState({ user, wasRevoked: false });
   }
 
   async saveToken(token: string): Promise<void> {
@@ -63,13 +66,23 @@ export class Session {
   /** Ends the session because the server refused `token`. A late refusal of an earlier token changes nothing. */
   rejectToken(token: string): void {
     if (token === this.token) {
-      this.end();
+      this.end({ wasRevoked: !this.isEndExpected });
     }
   }
 
-  end(): void {
+  /** Awaits a `request` that ends the session on the server, which may close the socket before it replies. */
+  async expectEnd(request: Promise<void>): Promise<void> {
+    this.isEndExpected = true;
+    try {
+      await request;
+    } finally {
+      this.isEndExpected = false;
+    }
+  }
+
+  end({ wasRevoked = false } = {}): void {
     this.token = null;
-    this.store.setState({ user: null });
+    this.store.setState({ user: null, wasRevoked });
     this.removeStoredToken();
   }
 

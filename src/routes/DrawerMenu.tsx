@@ -7,7 +7,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Settings from 'lucide-react-native/icons/settings';
 import Wifi from 'lucide-react-native/icons/wifi';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -37,6 +37,13 @@ export function DrawerMenu({
   const { device } = useNativeServices();
   const isOpen = useDrawerStatus() === 'open';
   const user = useUser();
+
+  useEffect(() => {
+    if (!user && isOpen) {
+      navigation.closeDrawer();
+    }
+  }, [user, isOpen, navigation]);
+
   if (!user) {
     return null;
   }

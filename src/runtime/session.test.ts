@@ -148,3 +148,23 @@ test("nothing of the first user's stays for a second user", async () => {
     /Cabin|station-1|owner@/,
   );
 });
+
+test('a session that the server ends is marked as revoked', async () => {
+  const { runtime, server } = await startRuntime();
+
+  server.closeSockets(4401);
+
+  expect(runtime.session.store.getState().wasRevoked).toBe(true);
+});
+
+test('a sign-out is not marked as revoked when the socket closes before its reply', async () => {
+  const { runtime, server } = await startRuntime();
+  const request = Promise.resolve().then(() => server.closeSockets(4401));
+
+  await runtime.session.expectEnd(request);
+
+  expect(runtime.session.store.getState()).toMatchObject({
+    user: null,
+    wasRevoked: false,
+  });
+});

@@ -7,6 +7,8 @@ import { createPersistentStore } from './createPersistentStore';
 /** The session without its token, so that the first screen needs neither the keychain nor the network. */
 export interface SessionState {
   user: User | null;
+  /** Whether the last session ended without the user asking for it. */
+  wasRevoked: boolean;
   /** Epoch milliseconds. */
   tokenIssuedAt: number;
   /** Identifies this install to the server. It outlives a sign-out. */
@@ -18,6 +20,11 @@ export type SessionStore = StoreApi<SessionState>;
 export function createSessionStore(storage: KeyValueStorage): SessionStore {
   return createPersistentStore<SessionState>(storage, {
     storageKey: 'session',
-    initialState: { user: null, tokenIssuedAt: 0, deviceToken: null },
+    initialState: {
+      user: null,
+      wasRevoked: false,
+      tokenIssuedAt: 0,
+      deviceToken: null,
+    },
   });
 }

@@ -38,7 +38,5 @@ test('deleting the account signs out every phone', async ({
   await expect(
     phoneA.page.getByRole('textbox', { name: 'Email' }),
   ).toBeVisible();
-  await expect(
-    phoneB.page.getByRole('textbox', { name: 'Email' }),
-  ).toBeVisible();
+  await expect(phoneB.page.getByText('You were signed out')).toBeVisible();
 });

@@ -1,5 +1,7 @@
 export const signIn = {
   tagline: 'Watch and control your power station, at home or off the grid.',
+  revokedTitle: 'You were signed out',
+  revokedMessage: 'This phone gets no alerts until you sign in again.',
   email: 'Email',
   emailPlaceholder: 'you@example.com',
   emailHint: 'New here? This also creates your account.',

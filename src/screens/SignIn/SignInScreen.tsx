@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Logo } from '../../components/illustrations/Logo';
@@ -11,6 +12,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
+import { useWasSessionRevoked } from '../../hooks/useUser';
 import type { ScreenProps } from '../../routes/params';
 import { spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
@@ -22,6 +24,7 @@ export function SignInScreen({
 }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const { isSingleColumn } = useLayout();
+  const wasRevoked = useWasSessionRevoked();
   return (
     <Screen backdrop={<Glow />}>
       <View style={styles.help}>
@@ -49,6 +52,13 @@ export function SignInScreen({
           </Text>
         </View>
       </View>
+      {wasRevoked && (
+        <Banner
+          tone="warning"
+          title={t('signIn.revokedTitle')}
+          message={t('signIn.revokedMessage')}
+        />
+      )}
       <EmailForm
         onCodeSent={email => navigation.navigate('VerifyCode', { email })}
       />
