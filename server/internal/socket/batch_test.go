@@ -52,3 +52,14 @@ func TestAPeerThatKeepsUpLosesNoFrameToABatch(t *testing.T) {
 
 	assert.Equal(t, []string{"first", "second"}, []string{readText(t, peer), readText(t, peer)})
 }
+
+func TestAPeerThatNeverReadsDoesNotHoldUpItsBatch(t *testing.T) {
+	batch := socket.NewBatch(50 * time.Millisecond)
+	stalledEnd, _, _ := connect(t, socket.Timeouts{Greeting: neverDelay, Heartbeat: neverDelay, Write: neverDelay})
+	serverEnd, peer, _ := connect(t, getLongTimeouts())
+
+	batch.SendLatest(stalledEnd, "a", make([]byte, 32<<20))
+	batch.SendLatest(serverEnd, "a", []byte("frame"))
+
+	assert.Equal(t, "frame", readText(t, peer))
+}

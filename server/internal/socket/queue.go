@@ -66,9 +66,27 @@ func (s *Socket) queueLatest(key string, payload []byte) (hasReplaced bool) {
 func (s *Socket) Flush() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	if s.closeCode == 0 && len(s.queue) > 0 {
+	if s.needsWriterLocked() {
 		s.startWriterLocked()
 	}
+}
+
+// flushInline is Flush with the calling goroutine as the writer, so a slow peer blocks it.
+func (s *Socket) flushInline() {
+	s.mutex.Lock()
+	if !s.needsWriterLocked() {
+		s.mutex.Unlock()
+		return
+	}
+	s.isWriting = true
+	s.writer.Add(1)
+	s.mutex.Unlock()
+	defer s.writer.Done()
+	s.writeQueue()
+}
+
+func (s *Socket) needsWriterLocked() bool {
+	return s.closeCode == 0 && len(s.queue) > 0 && !s.isWriting
 }
 
 func (s *Socket) sendLocked(key string, payload []byte) bool {
