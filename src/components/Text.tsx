@@ -8,6 +8,7 @@ import {
 import type { TextTone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
 import { type TextVariant, typography } from '../theme/typography';
+import { bindUnits } from './bindUnits';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,6 +21,7 @@ export function Text({
   tone = 'primary',
   align,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -32,7 +34,9 @@ export function Text({
         { color: colors.text[tone], textAlign: align },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? bindUnits(children) : children}
+    </NativeText>
   );
 }
 

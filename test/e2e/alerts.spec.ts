@@ -122,5 +122,5 @@ test('a saved threshold fires on the next frame and is listed in Alerts', async 
   await phone.restartApp();
   await page.getByRole('button', { name: 'Alerts' }).click();
 
-  await expect(page.getByText(/Cabin is at 50 %/)).toBeVisible();
+  await expect(page.getByText('Cabin is at 50 %')).toBeVisible();
 });
