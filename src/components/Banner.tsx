@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../theme/colors';
+import { applyOpacity, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeContext';
 import { radius, sizes, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
@@ -13,6 +13,8 @@ import { Spinner } from './Spinner';
 import { SpringPressable } from './SpringPressable';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
+
+const OUTLINE_INSET = 6;
 
 interface BannerProps {
   title: string;
@@ -67,7 +69,7 @@ export function Banner({
     <View aria-live="polite" style={style}>
       {content}
       {actions.length > 0 && (
-        <Row gap="xl" style={[styles.actions, !isLargeText && styles.indented]}>
+        <Row style={styles.actions}>
           {actions.map(action => (
             <BannerAction key={action.label} action={action} tone={tone} />
           ))}
@@ -83,6 +85,9 @@ interface BannerActionProps {
 }
 
 function BannerAction({ action, tone }: BannerActionProps): ReactElement {
+  const { colors } = useTheme();
+  const labelTone = tone === 'secondary' ? 'accent' : tone;
+  const borderColor = applyOpacity(colors.text[labelTone], 0.45);
   return (
     <SpringPressable
       aria-label={action.label}
@@ -91,10 +96,12 @@ function BannerAction({ action, tone }: BannerActionProps): ReactElement {
       onPress={action.onPress}
       style={styles.action}
     >
-      <Text variant="bodyStrong" tone={tone === 'secondary' ? 'accent' : tone}>
-        {action.label}
-      </Text>
-      {action.isLoading && <Spinner tone={tone} />}
+      <Row style={[styles.outline, { borderColor }]}>
+        <Text variant="captionStrong" tone={labelTone} align="center">
+          {action.label}
+        </Text>
+        {action.isLoading && <Spinner tone={labelTone} />}
+      </Row>
     </SpringPressable>
   );
 }
@@ -109,16 +116,17 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   actions: {
     flexWrap: 'wrap',
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.xs,
   },
-  indented: { paddingLeft: spacing.xxl },
-  action: {
-    minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+  // The padding extends the touch target beyond the outline.
+  action: { flexGrow: 1, maxWidth: '100%', paddingVertical: OUTLINE_INSET },
+  outline: {
+    minHeight: sizes.touchTarget - 2 * OUTLINE_INSET,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.hero,
+    borderWidth: 1,
   },
 });
