@@ -26,6 +26,8 @@ export const deviceInfo = {
   changeNetwork: 'Change Wi-Fi network',
   addToProfile: 'Add to profile',
   addToProfileHint: 'Get remote access, history and alerts',
+  signedOutHint:
+    'Sign in and add this station to get remote access, history and alerts.',
   name: {
     label: 'Station name',
     hint: 'Up to 32 characters.',

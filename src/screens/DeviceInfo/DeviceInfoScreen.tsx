@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useCurrentStation } from '../../hooks/useStations';
 import { useUser } from '../../hooks/useUser';
 import { StationHeader } from '../shared/StationHeader';
@@ -25,6 +26,11 @@ export function DeviceInfoScreen(): ReactElement {
       {profileStation && <NetworkSection station={profileStation} />}
       {profileStation && <ManageSection station={profileStation} />}
       {!profileStation && isSignedIn && <AddToProfileRow />}
+      {!isSignedIn && (
+        <Text variant="caption" tone="secondary" align="center">
+          {t('deviceInfo.signedOutHint')}
+        </Text>
+      )}
     </Screen>
   );
 }

@@ -13,11 +13,9 @@ import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Sheet } from '../../components/Sheet';
 import { formatTimeZone } from '../../domain/timeZones';
-import {
-  useLeaveDirectMode,
-  useServerProblem,
-} from '../../hooks/useServerProblem';
+import { useServerProblem } from '../../hooks/useServerProblem';
 import type { Station } from '../../networking/generated/server';
+import { useLeaveDirectAction } from '../shared/useLeaveDirectAction';
 import { RemoveDialog } from './RemoveDialog';
 import { RenameForm } from './RenameForm';
 import { TimeZonePicker } from './TimeZonePicker';
@@ -26,7 +24,7 @@ export function ManageSection({ station }: { station: Station }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDirectMode = useServerProblem() === 'directMode';
-  const leaveDirectMode = useLeaveDirectMode();
+  const leaveDirect = useLeaveDirectAction();
   const [openSheet, setOpenSheet] = useState<
     'rename' | 'timeZone' | 'remove' | null
   >(null);
@@ -39,12 +37,7 @@ export function ManageSection({ station }: { station: Station }): ReactElement {
         <Banner
           title={t('deviceInfo.directMode.title')}
           message={t('deviceInfo.directMode.message')}
-          actions={[
-            {
-              label: t('components.connection.leaveDirect'),
-              onPress: leaveDirectMode,
-            },
-          ]}
+          actions={[leaveDirect]}
         />
       )}
       <ListGroup>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,7 @@ export function BlockerBanner({
   minAppVersion,
 }: BlockerBannerProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formatter = useFormatter();
   const socPct = useTelemetry(
     useCurrentStation().serial,
@@ -31,11 +33,16 @@ export function BlockerBanner({
     minCharge: formatter.formatQuantity(MIN_INSTALL_CHARGE_PCT, 'percent').text,
     charge: formatter.formatQuantity(socPct, 'percent').text,
   };
+  const directConnect = {
+    label: t('common.useDirectConnect'),
+    onPress: () => navigation.navigate('DirectConnect'),
+  };
   return (
     <Banner
       tone={blocker === 'connecting' ? 'secondary' : 'warning'}
       title={t(`firmware.blockers.${blocker}.title`, values)}
       message={t(`firmware.blockers.${blocker}.message`, values)}
+      actions={blocker === 'offline' ? [directConnect] : []}
     />
   );
 }

@@ -228,3 +228,13 @@ test('is unavailable in direct mode', async () => {
 
   expect(screen.getByText(/History isn't available/)).toBeVisible();
 });
+
+test('returns after Leave Direct Connect', async () => {
+  const { runtime, station } = await openHistory();
+  joinAccessPoint(station);
+  await runEvent(() => runtime.connections.direct.start());
+
+  await pressButton('Leave Direct Connect');
+
+  expect(await screen.findByRole('tab', { name: 'Day' })).toBeVisible();
+});

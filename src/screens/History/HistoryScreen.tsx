@@ -7,6 +7,7 @@ import { useServerProblem } from '../../hooks/useServerProblem';
 import { useCurrentStation } from '../../hooks/useStations';
 import type { ScreenProps } from '../../routes/params';
 import { StationHeader } from '../shared/StationHeader';
+import { useLeaveDirectAction } from '../shared/useLeaveDirectAction';
 import { HistoryBrowser } from './HistoryBrowser';
 
 /** Shown for a model that never has history, for which the server states no minimum. */
@@ -18,6 +19,7 @@ export function HistoryScreen({
   const { t } = useTranslation();
   const { serial, name, modelName, profileStation } = useCurrentStation();
   const isDirect = useServerProblem() === 'directMode';
+  const leaveDirect = useLeaveDirectAction();
   const header = (
     <StationHeader title={t('history.title')} articleId="history" />
   );
@@ -29,6 +31,7 @@ export function HistoryScreen({
           illustration="wifi"
           title={t('history.direct.title')}
           message={t('history.direct.message')}
+          action={leaveDirect}
         />
       </Screen>
     );

@@ -5,11 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import {
-  useLeaveDirectMode,
-  useReconnect,
-  useServerProblem,
-} from '../../hooks/useServerProblem';
+import { useReconnect, useServerProblem } from '../../hooks/useServerProblem';
+import { useLeaveDirectAction } from './useLeaveDirectAction';
 
 /** Says why this phone has no connection to the server, and offers a way on. Renders nothing otherwise. */
 export function ConnectionBanner(): ReactElement | null {
@@ -17,7 +14,7 @@ export function ConnectionBanner(): ReactElement | null {
   const navigation = useNavigation();
   const problem = useServerProblem();
   const reconnect = useReconnect();
-  const leaveDirectMode = useLeaveDirectMode();
+  const leaveDirect = useLeaveDirectAction();
 
   if (problem === null) {
     return null;
@@ -28,12 +25,7 @@ export function ConnectionBanner(): ReactElement | null {
         icon={Wifi}
         title={t('components.connection.directModeTitle')}
         message={t('components.connection.directModeMessage')}
-        actions={[
-          {
-            label: t('components.connection.leaveDirect'),
-            onPress: leaveDirectMode,
-          },
-        ]}
+        actions={[leaveDirect]}
       />
     );
   }

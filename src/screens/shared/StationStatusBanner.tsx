@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { useLeaveDirectMode } from '../../hooks/useServerProblem';
 import { useCurrentStation } from '../../hooks/useStations';
 import {
   useConnectionMode,
@@ -14,6 +13,7 @@ import {
 import { useLastSeenText } from '../../hooks/useTelemetry';
 import { ConnectionBanner } from './ConnectionBanner';
 import { formatLastSeen } from './connectionModel';
+import { useLeaveDirectAction } from './useLeaveDirectAction';
 import { useWifiSettingsAction } from './useWifiSettingsAction';
 
 /** Says why the current station's values are not live and its controls are disabled. */
@@ -75,7 +75,7 @@ function OfflineBanner({ serial }: { serial: string }): ReactElement {
 function AccessPointLostBanner(): ReactElement {
   const { t } = useTranslation();
   const openWifiSettings = useWifiSettingsAction();
-  const leaveDirectMode = useLeaveDirectMode();
+  const leaveDirect = useLeaveDirectAction();
 
   return (
     <Banner
@@ -83,13 +83,7 @@ function AccessPointLostBanner(): ReactElement {
       icon={WifiOff}
       title={t('components.connection.directLostTitle')}
       message={t('components.connection.directLostMessage')}
-      actions={[
-        openWifiSettings,
-        {
-          label: t('components.connection.leaveDirect'),
-          onPress: leaveDirectMode,
-        },
-      ]}
+      actions={[openWifiSettings, leaveDirect]}
     />
   );
 }
