@@ -10,7 +10,8 @@ import { formatLocalDate } from './historyPeriod';
 
 export const WH_PER_KWH = 1000;
 const HOUR_MS = 60 * 60_000;
-/** The server stores energy in batches, so a slot that has just begun is not a gap yet. */
+const DAY_MS = 24 * HOUR_MS;
+/** The server stores energy in batches, so a slot that has just begun is not marked as empty yet. */
 const RECORDING_DELAY_MS = 60_000;
 
 export interface ChartBar {
@@ -21,6 +22,8 @@ export interface ChartBar {
   /** Null for no data, which is not the same as zero. */
   energy: Pick<EnergyBucket, 'whIn' | 'whOut'> | null;
   isFuture: boolean;
+  /** The slot has ended without data. */
+  isGap: boolean;
 }
 
 /** Returns one bar for each slot. `now` is in epoch milliseconds. */
@@ -33,6 +36,7 @@ export function createBars(
   const bucketsByStart = new Map(
     buckets.map(bucket => [Date.parse(bucket.start), bucket]),
   );
+  const slotDurationMs = period === 'day' ? HOUR_MS : DAY_MS;
   return slots.map((slot, index) => {
     const start = Date.parse(slot.start);
     const energy = bucketsByStart.get(start) ?? null;
@@ -45,6 +49,7 @@ export function createBars(
       key: slot.start,
       energy,
       isFuture: !energy && start > now - RECORDING_DELAY_MS,
+      isGap: !energy && start + slotDurationMs <= now,
     };
   });
 }
@@ -113,13 +118,13 @@ export function describeEnergy(
     : t('history.noData');
 }
 
-/** Explains the bars without data, or returns null when there are none. */
+/** Explains the slots that ended without data, or returns null when there are none. */
 export function describeGaps(
   bars: ChartBar[],
   period: History['period'],
   t: TFunction,
 ): string | null {
-  const gaps = bars.filter(bar => !bar.energy && !bar.isFuture);
+  const gaps = bars.filter(bar => bar.isGap);
   const [firstGap] = gaps;
   if (!firstGap) {
     return null;
