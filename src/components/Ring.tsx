@@ -4,6 +4,7 @@ import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, {
   Circle,
   Defs,
+  G,
   Line,
   LinearGradient,
   Stop,
@@ -47,6 +48,12 @@ export function Ring({
     strokeWidth,
     fill: 'none',
   };
+  const tick = {
+    x1: size - 1,
+    x2: size - strokeWidth - 2 * MARKER_OVERHANG + 1,
+    y1: center,
+    y2: center,
+  };
   const easedPercent = useEasedValue(percent, durationsMs.slow);
   const arcProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - easedPercent.get() / 100),
@@ -74,17 +81,19 @@ export function Ring({
             />
           )}
           {markers.map(marker => (
-            <Line
+            <G
               key={marker}
-              x1={size - 1}
-              x2={size - strokeWidth - 2 * MARKER_OVERHANG + 1}
-              y1={center}
-              y2={center}
-              stroke={colors.text.primary}
-              strokeWidth={2}
-              strokeLinecap="round"
               transform={`rotate(${marker * 3.6} ${center} ${center})`}
-            />
+            >
+              {/* The wider line separates the tick from an arc of the same color. */}
+              <Line {...tick} stroke={colors.card} strokeWidth={6} />
+              <Line
+                {...tick}
+                stroke={colors.text.primary}
+                strokeWidth={2}
+                strokeLinecap="round"
+              />
+            </G>
           ))}
         </Svg>
       </View>

@@ -1,5 +1,8 @@
 import { applyOpacity, type Colors, darkColors, lightColors } from './colors';
 
+/** From the top left to the bottom right. */
+type Gradient = [start: string, middle: string, end: string];
+
 export type ColorScheme = 'light' | 'dark';
 export type HeroVariant = 'default' | 'danger' | 'muted';
 
@@ -10,8 +13,7 @@ export interface Theme {
 
 /** The theme that a hero card provides to its children. */
 export interface HeroTheme extends Theme {
-  /** Stops from top left to bottom right. */
-  gradient: string[];
+  gradient: Gradient;
 }
 
 export const themes: Record<ColorScheme, Theme> = {
@@ -26,7 +28,7 @@ type HeroForeground = Record<
 
 function createHeroTheme(
   scheme: ColorScheme,
-  gradient: string[],
+  gradient: Gradient,
   foreground: HeroForeground,
 ): HeroTheme {
   const { colors } = themes[scheme];
@@ -36,6 +38,7 @@ function createHeroTheme(
     gradient,
     colors: {
       ...colors,
+      card: gradient[1],
       accentHighlight: tones.secondary,
       border: applyOpacity(primary, 0.14),
       cardBorder: applyOpacity(tones.accent, 0.2),
@@ -49,7 +52,7 @@ function createHeroTheme(
 /** Every tone is gray, so that no stale value looks live. */
 function createMutedHeroTheme(
   scheme: ColorScheme,
-  gradient: string[],
+  gradient: Gradient,
 ): HeroTheme {
   const gray = themes[scheme].colors.text.secondary;
   return createHeroTheme(scheme, gradient, {

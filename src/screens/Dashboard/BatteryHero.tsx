@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Divider } from '../../components/Divider';
 import { HeroCard } from '../../components/HeroCard';
-import { Row } from '../../components/Row';
 import { useCurrentStation } from '../../hooks/useStations';
 import { useStationStatus } from '../../hooks/useStationStatus';
 import { useTelemetry } from '../../hooks/useTelemetry';
@@ -50,11 +49,13 @@ export function BatteryHero(): ReactElement {
       <HeroCard variant={isLive ? liveVariant : 'muted'}>
         <HeroHeader {...part} capacityWh={capacityWh} />
         {!isFlanked && ring}
-        <Row style={isFlanked ? styles.flanked : styles.stacked}>
+        <View
+          style={[styles.power, isFlanked ? styles.flanked : styles.stacked]}
+        >
           <PowerReading {...part} direction="in" isFlanking={isFlanked} />
           {isFlanked && ring}
           <PowerReading {...part} direction="out" isFlanking={isFlanked} />
-        </Row>
+        </View>
         <Divider />
         <HeroFooter {...part} capacityWh={capacityWh} />
       </HeroCard>
@@ -63,6 +64,8 @@ export function BatteryHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  flanked: { columnGap: 0 },
+  power: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  // The gaps beside the ring come out of the card's padding, so that the ring keeps its size.
+  flanked: { marginHorizontal: -spacing.sm },
   stacked: { flexWrap: 'wrap', rowGap: spacing.md },
 });

@@ -9,6 +9,7 @@ import { getJobPct } from '../../domain/firmwareProgress';
 import { useFirmwareOverview } from '../../hooks/useFirmwareStatus';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useCurrentStation } from '../../hooks/useStations';
+import { useStationStatus } from '../../hooks/useStationStatus';
 
 /** Links to Firmware while the current station has an available, running or failed update. */
 export function FirmwareBanner(): ReactElement | null {
@@ -17,9 +18,14 @@ export function FirmwareBanner(): ReactElement | null {
   const navigation = useNavigation();
   const station = useCurrentStation();
   const { status } = useFirmwareOverview(station);
+  const isRebooting = useStationStatus(station.serial) === 'updating';
   const openFirmware = (): void =>
     navigation.navigate('Firmware', { serial: station.serial });
 
+  // `StationStatusBanner` already reports the reboot.
+  if (isRebooting) {
+    return null;
+  }
   switch (status.type) {
     case 'available':
       return (
