@@ -25,6 +25,10 @@ const SCENES = {
     emblem: 'M-12 7h24c-3-3-4-6-4-11a8 8 0 0 0-16 0c0 5-1 8-4 11zM-2 13h4',
   },
   noHistory: { tone: 'info', emblem: 'M-10 10V2M0 10v-21M10 10V-4' },
+  noResults: {
+    tone: 'info',
+    emblem: 'M-2 7a9 9 0 1 1 0-18 9 9 0 0 1 0 18zM5 5l7 7',
+  },
   firmware: { tone: 'info', emblem: 'M0-13V4M-7-2l7 7 7-7M-11 12h22' },
   noConnection: {
     tone: 'secondary',

@@ -1,11 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { ListGroup } from '../../components/ListGroup';
+import { Row } from '../../components/Row';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { hasErrorCode } from '../../domain/ApiError';
 import type { WifiNetwork } from '../../networking/generated/station';
+
+const SKELETON_NAME_WIDTHS = [120, 88, 148];
 
 /** The loading, failed and empty states of a scan. Networks of an earlier scan stay listed below it. */
 export function ScanStatus({
@@ -17,7 +22,14 @@ export function ScanStatus({
   if (scan.isPending) {
     return (
       <SkeletonGroup>
-        <Skeleton height={176} />
+        <ListGroup>
+          {SKELETON_NAME_WIDTHS.map(width => (
+            <Row key={width} gap="md" style={styles.row}>
+              <Skeleton height={24} width={24} shape="full" />
+              <Skeleton height={14} width={width} />
+            </Row>
+          ))}
+        </ListGroup>
       </SkeletonGroup>
     );
   }
@@ -47,3 +59,5 @@ export function ScanStatus({
     />
   ) : null;
 }
+
+const styles = StyleSheet.create({ row: { height: 56 } });

@@ -7,7 +7,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useFormatter } from '../../hooks/useFormatter';
 import {
   useMarkNotificationsRead,
@@ -21,6 +20,7 @@ import { LoadFailure } from '../shared/LoadFailure';
 import { PermissionBanner } from '../shared/PermissionBanner';
 import { TaskHeader } from '../shared/TaskHeader';
 import { groupByDay, type AlertListItem } from './alertDays';
+import { CardSkeletons } from './CardSkeletons';
 import { NotificationCard } from './NotificationCard';
 
 export function AlertsScreen({
@@ -148,15 +148,5 @@ function AlertList({ header, query }: AlertListProps): ReactElement {
           : query.hasNextPage && <CardSkeletons count={1} />
       }
     />
-  );
-}
-
-function CardSkeletons({ count }: { count: number }): ReactElement {
-  return (
-    <SkeletonGroup>
-      {Array.from({ length: count }, (_, index) => (
-        <Skeleton key={index} height={84} />
-      ))}
-    </SkeletonGroup>
   );
 }

@@ -56,7 +56,7 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>): ReactElement {
       ))}
       {groups.length === 0 && (
         <EmptyState
-          illustration="warning"
+          illustration="noResults"
           title={t('help.noResultsTitle')}
           message={t('help.noResultsMessage')}
           secondaryAction={{
