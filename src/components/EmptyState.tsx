@@ -28,10 +28,11 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { isSingleColumn } = useLayout();
+  const sectionStyle = [styles.section, !isSingleColumn && styles.narrow];
   return (
-    <View style={styles.state}>
-      <Illustration name={illustration} width={isSingleColumn ? 180 : 260} />
-      <View style={styles.section}>
+    <View style={[styles.state, isSingleColumn && styles.compact]}>
+      <Illustration name={illustration} width={isSingleColumn ? 150 : 260} />
+      <View style={sectionStyle}>
         <Text
           role="heading"
           variant={isSingleColumn ? 'heading' : 'reading'}
@@ -47,7 +48,7 @@ export function EmptyState({
       </View>
       {children}
       {(action ?? secondaryAction) && (
-        <View style={styles.section}>
+        <View style={sectionStyle}>
           {action && <Button {...action} />}
           {secondaryAction && (
             <Button variant="secondary" {...secondaryAction} />
@@ -65,10 +66,7 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.lg,
   },
-  section: {
-    width: '100%',
-    maxWidth: 320,
-    alignSelf: 'center',
-    gap: spacing.sm,
-  },
+  compact: { gap: spacing.lg, paddingVertical: spacing.xs },
+  section: { gap: spacing.sm },
+  narrow: { width: '100%', maxWidth: 320, alignSelf: 'center' },
 });

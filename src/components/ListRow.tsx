@@ -20,7 +20,7 @@ interface ListRowProps extends Pick<
   tone?: Tone;
   /** Replaces the icon tile. */
   leading?: ReactNode;
-  /** Defaults to a chevron in a pressable row; `null` removes it. */
+  /** Defaults to a chevron in an enabled, pressable row; `null` removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
@@ -33,8 +33,10 @@ export function ListRow({
   tone = 'accent',
   leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} tone="secondary" size={18} />,
   isDisabled = false,
+  trailing = onPress && !isDisabled && (
+    <Icon icon={ChevronRight} tone="secondary" size={18} />
+  ),
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const { isLargeText } = useLayout();

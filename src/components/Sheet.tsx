@@ -71,15 +71,14 @@ export function Sheet({
         />
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, !isMotionReduced && SLIDE_IN]}
+          style={[
+            styles.sheet,
+            { paddingBottom: insets.bottom },
+            !isMotionReduced && SLIDE_IN,
+          ]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-            <View
-              style={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.lg },
-              ]}
-            >
+            <View style={styles.content}>
               <Text role="heading" variant="heading">
                 {title}
               </Text>
@@ -110,6 +109,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     gap: spacing.md,
     paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
     paddingHorizontal: spacing.xl,
   },
 }));

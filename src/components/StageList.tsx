@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -34,6 +35,7 @@ const LABEL_TONES = {
 
 export function StageList({ stages }: { stages: Stage[] }): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useLayout();
   return (
     <Card role="list" style={styles.list}>
       {stages.map(({ label, status, detail }) => (
@@ -46,7 +48,10 @@ export function StageList({ stages }: { stages: Stage[] }): ReactElement {
           gap="md"
         >
           <View style={styles.indicator}>{INDICATORS[status]}</View>
-          <Row isSpread style={styles.texts}>
+          <Row
+            isSpread={!isLargeText}
+            style={[styles.texts, isLargeText && styles.stacked]}
+          >
             <Text variant="bodyStrong" tone={LABEL_TONES[status]}>
               {label}
             </Text>
@@ -71,4 +76,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   texts: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
 });

@@ -46,8 +46,8 @@ export const alertSettings = {
   thresholdInvalid: 'Enter a whole number from {{min}} to {{max}}.',
   email: {
     title: 'Email as a backup',
-    description:
-      'Sent to {{email}} when no phone shows an alert within a minute',
+    description: 'Sent when no phone shows an alert within a minute',
+    recipient: 'Emails go to {{email}}.',
   },
   background: {
     title: 'Alerts with the app closed',

@@ -41,9 +41,7 @@ export function DeliverySection({
         <ListRow
           icon={Mail}
           title={t('alertSettings.email.title')}
-          subtitle={t('alertSettings.email.description', {
-            email: user?.email ?? '',
-          })}
+          subtitle={t('alertSettings.email.description')}
           trailing={
             <Switch
               label={t('alertSettings.email.title')}
@@ -78,6 +76,9 @@ export function DeliverySection({
           />
         )}
       </ListGroup>
+      <Text variant="caption" tone="secondary">
+        {t('alertSettings.email.recipient', { email: user?.email ?? '' })}
+      </Text>
       {!isAndroid && (
         <Text variant="caption" tone="secondary">
           {t('alertSettings.iosNote')}

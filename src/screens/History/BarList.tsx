@@ -8,12 +8,14 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ValueRow } from '../../components/ValueRow';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useLayout } from '../../theme/useLayout';
 import { describeEnergy, type ChartBar } from './historyModel';
 
 /** The chart's text alternative. */
 export function BarList({ bars }: { bars: ChartBar[] }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { isSingleColumn } = useLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleBars = isExpanded ? bars.filter(bar => !bar.isFuture) : [];
   return (
@@ -35,6 +37,7 @@ export function BarList({ bars }: { bars: ChartBar[] }): ReactElement {
           key={bar.key}
           label={bar.label}
           value={describeEnergy(bar, 'text', formatter, t)}
+          isStacked={isSingleColumn}
           tone={bar.energy ? 'primary' : 'secondary'}
         />
       ))}

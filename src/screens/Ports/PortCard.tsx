@@ -49,11 +49,11 @@ export function PortCard({ portKey }: { portKey: PortKey }): ReactElement {
         </View>
         <Switch {...control} />
       </Row>
-      <Row gap="md">
+      <Row gap="md" style={isLargeText && styles.stacked}>
         <View style={styles.reading}>
           <Reading {...reading} size="medium" />
         </View>
-        <View style={styles.fill}>
+        <View style={!isLargeText && styles.fill}>
           <RangeBar endPercent={sharePct ?? 0} tone={tone} />
         </View>
       </Row>
@@ -64,6 +64,11 @@ export function PortCard({ portKey }: { portKey: PortKey }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   fill: { flex: 1 },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingBottom: spacing.xs,
+  },
   // Fits "3,600 W", so that the bar keeps its length as the digits change.
   reading: { minWidth: 96 },
 });

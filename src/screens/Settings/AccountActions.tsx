@@ -30,12 +30,14 @@ export function AccountActions(): ReactElement {
           icon={LogOut}
           tone="secondary"
           title={t('settings.signOut.action')}
+          trailing={null}
           onPress={() => setOpenDialog('signOut')}
         />
         <ListRow
           icon={Trash}
           tone="danger"
           title={t('settings.deleteAccount.action')}
+          trailing={null}
           onPress={() => setOpenDialog('deleteAccount')}
         />
       </ListGroup>

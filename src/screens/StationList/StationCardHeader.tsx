@@ -48,7 +48,7 @@ export const StationCardHeader = memo(function StationCardHeader({
       )}
       <View style={styles.names}>
         <Text variant="subheading">{name}</Text>
-        <Row style={styles.model}>
+        <Row style={isLargeText ? styles.stacked : styles.model}>
           <Text variant="caption" tone="secondary">
             {modelName}
           </Text>
@@ -63,4 +63,9 @@ export const StationCardHeader = memo(function StationCardHeader({
 const styles = StyleSheet.create({
   names: { flex: 1 },
   model: { flexWrap: 'wrap', rowGap: spacing.xs },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'flex-start',
+    rowGap: spacing.xs,
+  },
 });

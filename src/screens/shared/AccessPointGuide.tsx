@@ -19,7 +19,7 @@ export function AccessPointGuide({
 }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const { device } = useNativeServices();
-  const { isSingleColumn } = useLayout();
+  const { isSingleColumn, isLargeText } = useLayout();
   const openLink = useOpenLink();
   return (
     <View style={styles.guide}>
@@ -32,9 +32,11 @@ export function AccessPointGuide({
         >
           {t('directConnect.guide.title')}
         </Text>
-        <Row style={styles.status}>
+        <Row style={[styles.status, isLargeText && styles.stacked]}>
           <Spinner />
-          <Text tone="secondary">{t('directConnect.guide.searching')}</Text>
+          <Text tone="secondary" align="center">
+            {t('directConnect.guide.searching')}
+          </Text>
         </Row>
       </View>
       {children}
@@ -61,4 +63,5 @@ const styles = StyleSheet.create({
   guide: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   titles: { gap: spacing.xs },
   status: { alignSelf: 'center' },
+  stacked: { flexDirection: 'column', rowGap: spacing.xs },
 });
