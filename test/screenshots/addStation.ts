@@ -108,3 +108,29 @@ scene('network changed', async ({ addStation, openPhone, capture }) => {
   await expect(phone.page.getByText('Cabin is online')).toBeVisible();
   await capture(phone);
 });
+
+scene('scan loading', async ({ createStation, openPhone, capture }) => {
+  const phone = await openPhone();
+  await phone.page.route('**/wifi/networks', () => undefined);
+  await startAddStation(phone, await createStation());
+  await expect(phone.page.getByText('Step 2 of 3')).toBeVisible();
+  await expect(
+    phone.page.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeVisible();
+  await capture(phone);
+});
+
+scene(
+  'failed claim',
+  async ({ addStation, createAccount, openPhone, capture }) => {
+    const station = await addStation({ owner: await createAccount() });
+    const phone = await openPhone({ hasMobileData: false });
+    const { page } = phone;
+    await startAddStation(phone, station);
+    await joinNetwork(page);
+    await page.getByRole('button', { name: 'Finish later' }).click();
+    await phone.joinHomeWifi();
+    await expect(page.getByText('belongs to another account')).toBeVisible();
+    await capture(phone);
+  },
+);

@@ -1,3 +1,8 @@
+import {
+  clickButton,
+  connectDirectly,
+  expectHeading,
+} from '../e2e/support/stationScreens';
 import { expect, scene } from './support/scene';
 
 scene('alerts list', async ({ addStation, openPhone, database, capture }) => {
@@ -88,3 +93,13 @@ scene(
     await capture(phone);
   },
 );
+
+scene('alerts direct', async ({ addStation, openPhone, capture }) => {
+  const station = await addStation();
+  const phone = await openPhone();
+  await connectDirectly(phone, station);
+  await clickButton(phone, 'Back');
+  await phone.openFromMenu('Alerts');
+  await expectHeading(phone, 'Alerts are unavailable');
+  await capture(phone);
+});

@@ -14,15 +14,17 @@ scene('ports', async ({ addStation, openPhone, capture }) => {
   await expect(page.getByText('Total output')).toBeVisible();
   await capture(phone);
 
+  await phone.disableNetworks();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture(phone, { name: 'ports not live' });
+
+  await phone.joinHomeWifi();
+  await expect(page.getByRole('switch', { name: 'AC' })).toBeEnabled();
   await capture(phone, {
     name: 'port pending',
     // From the second variant on, the click waits for the previous command's timeout and toast.
     prepare: () => page.getByRole('switch', { name: 'AC' }).click(),
   });
-
-  await phone.disableNetworks();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await capture(phone, { name: 'ports not live' });
 });
 
 scene('charging profile', async ({ addStation, openPhone, capture }) => {

@@ -1,4 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { silenceStation } from '../e2e/support/silenceStation';
+import {
+  clickButton,
+  confirmInstall,
+  expectStage,
+  OLD_FIRMWARE,
+  openStationScreen,
+} from '../e2e/support/stationScreens';
 import { expect, scene } from './support/scene';
 
 scene('charging', async ({ addStation, openPhone, capture }) => {
@@ -74,3 +83,52 @@ scene('direct', async ({ createStation, openSignedOutPhone, capture }) => {
   await expect(phone.page.getByText("Lost the station's Wi-Fi")).toBeVisible();
   await capture(phone, { name: 'access point lost' });
 });
+
+scene('conservative profile', async ({ addStation, openPhone, capture }) => {
+  const station = await addStation({ readings: { socPct: 62 } });
+  const phone = await openPhone();
+  const { page } = phone;
+  await phone.openStation(station);
+  await page.getByRole('button', { name: 'Charging profile' }).click();
+  await page.getByRole('radio', { name: 'Conservative' }).click();
+  await clickButton(phone, 'Save');
+  await expect(
+    page.getByRole('button', { name: 'Charging profile: Conservative' }),
+  ).toBeVisible();
+  // The toast covers the header.
+  await expect(page.getByText('Charging profile saved')).toBeHidden();
+  await capture(phone);
+});
+
+scene('firmware reboot', async ({ addStation, openPhone, capture }) => {
+  const station = await addStation({
+    ...OLD_FIRMWARE,
+    behavior: { firmwareFault: { type: 'stall', stage: 'rebooting' } },
+  });
+  const phone = await openPhone();
+  await openStationScreen(phone, station, 'Firmware');
+  await confirmInstall(phone);
+  await expectStage(phone, 'Rebooting: In progress');
+  await clickButton(phone, 'Back');
+  await expect(phone.page.getByText('Restarting to finish')).toBeVisible();
+  await capture(phone);
+});
+
+scene(
+  'never reported',
+  async ({ account, control, createStation, openPhone, capture }) => {
+    const { serial } = await createStation({ behavior: { isSilent: true } });
+    const claim = {
+      serial,
+      claimSecret: randomUUID(),
+      name: 'Cabin',
+      timeZone: 'UTC',
+    };
+    await control.joinHomeWifi(serial, claim.claimSecret);
+    await account.api.post('/stations', claim);
+    const phone = await openPhone();
+    await phone.openStation(claim);
+    await expect(phone.page.getByText('Readings appear once')).toBeVisible();
+    await capture(phone);
+  },
+);

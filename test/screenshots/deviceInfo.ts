@@ -1,4 +1,5 @@
 import { openDeviceInfo } from '../e2e/support/setupSteps';
+import { clickButton, connectDirectly } from '../e2e/support/stationScreens';
 import { expect, scene } from './support/scene';
 
 scene('remote', async ({ addStation, openPhone, capture }) => {
@@ -56,3 +57,11 @@ scene(
     await capture(phone, { name: 'different station' });
   },
 );
+
+scene('signed out', async ({ createStation, openSignedOutPhone, capture }) => {
+  const phone = await openSignedOutPhone();
+  await connectDirectly(phone, await createStation());
+  await clickButton(phone, 'Device Info');
+  await expect(phone.page.getByText('Serial number')).toBeVisible();
+  await capture(phone);
+});

@@ -23,3 +23,11 @@ scene('sign in', async ({ openSignedOutPhone, capture }) => {
   await expect(page.getByText('That code is wrong')).toBeVisible();
   await capture(phone, { name: 'wrong code' });
 });
+
+scene('signed out', async ({ account, openPhone, capture }) => {
+  const phone = await openPhone();
+  await expect(phone.page.getByText('No stations yet')).toBeVisible();
+  await account.api.delete('/me');
+  await expect(phone.page.getByText('You were signed out')).toBeVisible();
+  await capture(phone);
+});
