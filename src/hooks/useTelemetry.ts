@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import type { Telemetry } from '../networking/generated/server';
 import { useFormatter } from './useFormatter';
 import { useLiveState } from './useLiveState';
@@ -19,7 +21,7 @@ export function useLastSeenText(serial: string): string | null {
   const ageMinutes = useLiveState(({ readings, now }) => {
     const reading = readings[serial];
     return reading
-      ? Math.max(0, Math.floor((now - reading.receivedAt) / 60_000))
+      ? Math.max(0, dayjs(now).diff(reading.receivedAt, 'minute'))
       : null;
   });
   return ageMinutes === null ? null : formatter.formatAge(ageMinutes);
